@@ -1,0 +1,2 @@
+import { z } from 'zod';
+export const packedPieceSchema = z.looseObject({ version: z.literal(1) });

@@ -1,0 +1,54 @@
+import type { Verdict } from '@erg/core/race/verdict';
+import { RESULT_REJECTIONS } from '@erg/core/ladder/vocabulary';
+import { boolean, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { challengeReference } from './challenges';
+import { bytes, decimal, moment } from './columns';
+import { ladderReference } from './ladders';
+import { owner } from './users';
+import { weighIns } from './weighIns';
+
+export const raceResults = pgTable(
+  'race_results',
+  {
+    /** Made by the app, so that a repeated upload is recognised. */
+    id: uuid().primaryKey(),
+    ladderId: ladderReference(),
+    /** Null for a time trial. */
+    challengeId: challengeReference(),
+    userId: owner(),
+    monitorSerial: text(),
+    startedAt: moment().notNull(),
+    receivedAt: moment().notNull(),
+    elapsedSec: decimal(1).notNull(),
+    distanceM: decimal(1).notNull(),
+    avgWatts: decimal(1).notNull(),
+    avgRate: decimal(1).notNull(),
+    sampleCount: integer().notNull(),
+    droppedPct: decimal(2).notNull(),
+    checks: jsonb().$type<Verdict['checks']>().notNull(),
+    flags: jsonb().$type<Verdict['flags']>().notNull(),
+    isFlagged: boolean().notNull(),
+    status: text({ enum: ['valid', 'invalid'] }).notNull(),
+    invalidReason: text({ enum: RESULT_REJECTIONS }),
+    voidReason: text(),
+    /** Null when invalid, or when a Power-to-Weight piece had no weigh-in. */
+    score: decimal(2),
+    weighInId: uuid().references(() => weighIns.id, { onDelete: 'set null' }),
+    /** Set on the first result to bring a sample stream; a second one is a reuse. */
+    streamHash: text().unique(),
+  },
+  (t) => [
+    index().on(t.userId, t.receivedAt),
+    index().on(t.challengeId),
+    index().on(t.weighInId),
+    index().on(t.ladderId, t.isFlagged, t.receivedAt),
+  ],
+);
+
+export const raceSamples = pgTable('race_samples', {
+  resultId: uuid()
+    .primaryKey()
+    .references(() => raceResults.id, { onDelete: 'cascade' }),
+  /** The piece in its upload format, compressed. */
+  piece: bytes().notNull(),
+});
