@@ -5,10 +5,12 @@ export const CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 export const INVITE_CODE_LENGTH = 6;
 export const DAY_CODE_LENGTH = 4;
 
+const SEPARATORS = /[\s\p{Pd}\p{Cf}]/gu;
+
 const typedCode = (label: string, length: number) =>
   z
     .string({ error: `${label} is needed.` })
-    .overwrite((text) => text.replace(/[\s-]/g, '').toUpperCase())
+    .overwrite((text) => text.normalize('NFKC').replace(SEPARATORS, '').toUpperCase())
     .length(length, { error: `${label} has ${length} characters.`, abort: true })
     .refine(
       (code) => Array.from(code).every((character) => CODE_ALPHABET.includes(character)),

@@ -1,25 +1,13 @@
 import { z } from 'zod';
 import { ageOf } from '../ladder/ageGroup';
-import { STAND_IN_NAMES } from './alias';
-import { typedLine, withoutInvisibles } from './text';
+import { looksLikeAlias } from './lookAlike';
+import { typedLine } from './text';
 
 export const SEX_CATEGORIES = ['men', 'women', 'open'] as const;
 export type SexCategory = (typeof SEX_CATEGORIES)[number];
 
 const YOUNGEST = 13;
 const OLDEST = 110;
-
-const skeletonOf = (name: string) =>
-  withoutInvisibles(name.normalize('NFKD'))
-    .toLowerCase()
-    .replace(/[^\p{L}\p{N}]/gu, '');
-
-const STAND_IN_SKELETONS = Object.values(STAND_IN_NAMES).map(skeletonOf);
-
-function looksLikeAlias(name: string) {
-  const skeleton = skeletonOf(name);
-  return /^athlete\p{N}+$/u.test(skeleton) || STAND_IN_SKELETONS.includes(skeleton);
-}
 
 export const profileInputSchema = z.object({
   displayName: typedLine('A display name', 40).refine(

@@ -20,12 +20,19 @@ export const weightKgSchema = z
 
 const TYPED_WEIGHT = /^(\d{1,3}(?:[.,]\d{0,3})?)\s*(?:(kgs?|kilos?)|(lbs?|pounds?))?\.?$/i;
 
+/** A phone's number pad follows its language, and may type full-width, Arabic or Persian digits. */
+const inPlainDigits = (text: string) =>
+  text
+    .normalize('NFKC')
+    .replace(/[\u0660-\u0669\u06F0-\u06F9]/g, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace('\u066B', '.');
+
 /** Reads a typed weight as kilograms. A unit in the text overrides the chosen one. */
 export const typedWeightSchema = (chosenUnit: WeightUnit) =>
   z
     .string()
     .transform((text) => {
-      const [, figure, kilograms, pounds] = TYPED_WEIGHT.exec(text.trim()) ?? [];
+      const [, figure, kilograms, pounds] = TYPED_WEIGHT.exec(inPlainDigits(text).trim()) ?? [];
       const isPounds = pounds !== undefined || (kilograms === undefined && chosenUnit === 'lb');
       return Number(figure?.replace(',', '.')) * (isPounds ? KG_PER_POUND : 1);
     })
@@ -38,3 +45,6 @@ export function wattsPerKg(avgWatts: number, weightKg: number) {
   const weightTenths = tenthsOf(weightKg);
   return Math.floor((200 * tenthsOf(avgWatts) + weightTenths) / (2 * weightTenths)) / 100;
 }
+
+export const weightChangeKg = (fromKg: number, toKg: number) =>
+  (tenthsOf(toKg) - tenthsOf(fromKg)) / 10;
