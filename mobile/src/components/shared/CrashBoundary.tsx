@@ -1,0 +1,29 @@
+import { reloadAppAsync } from 'expo';
+import type { ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { useTranslation } from 'react-i18next';
+import { Placard } from '@/components/ui/Placard';
+import { Screen } from '@/components/ui/Screen';
+import { crashReports } from '@/lib/crashReports';
+
+function Crashed() {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <Placard
+        icon="bug-outline"
+        title={t('common.crash.title')}
+        hint={t('common.crash.hint')}
+        action={{ label: t('common.crash.action'), onPress: () => void reloadAppAsync() }}
+      />
+    </Screen>
+  );
+}
+
+export function CrashBoundary({ children }: { children: ReactNode }) {
+  return (
+    <ErrorBoundary FallbackComponent={Crashed} onError={(error) => void crashReports.record(error)}>
+      {children}
+    </ErrorBoundary>
+  );
+}

@@ -1,0 +1,48 @@
+export const common = {
+  appName: 'Erg Ladder',
+  independence:
+    'Erg Ladder is independent of the ergometer maker, and is not affiliated with or endorsed by it.',
+  tabs: { Ladders: 'Ladders', Challenges: 'Challenges', Profile: 'Profile' },
+  cancel: 'Cancel',
+  save: 'Save',
+  retry: 'Try again',
+  loading: 'Loading',
+  all: 'All',
+  you: 'You',
+  missing: '–',
+  reason: 'Reason',
+  openSettings: 'Open settings',
+  offline: 'Offline – updated {{time}}',
+  loadFailed: 'This could not be loaded',
+  unreachable: 'The server cannot be reached. Check your connection and try again.',
+  serverFault: 'The server had a problem. Try again in a moment.',
+  signedOut: 'Sign in again to continue.',
+  unexpected: 'Something went wrong. Try again.',
+  discard: {
+    title: 'Discard what you entered?',
+    message: 'It has not been saved.',
+    action: 'Discard',
+  },
+  crash: {
+    title: 'The app ran into a problem',
+    hint: 'Races saved on this device are safe, and will upload after the restart.',
+    action: 'Restart',
+  },
+  machine: { row: 'Row', ski: 'Ski', bike: 'Bike' },
+  ladderType: { open: 'Open', ptw: 'Power-to-Weight' },
+  sexCategory: { men: 'Men', women: 'Women', open: 'Open category' },
+  ageGroup: {
+    under19: 'Under 19',
+    '19-29': '19–29',
+    '30-39': '30–39',
+    '40-49': '40–49',
+    '50-59': '50–59',
+    '60-69': '60–69',
+    '70+': '70+',
+  },
+  bothKinds: {
+    title: 'Others could estimate your weight',
+    message:
+      'Your name would show on both an Open and a Power-to-Weight ladder. A time gives watts, and watts divided by W/kg gives a close estimate of your weight.',
+  },
+} as const;

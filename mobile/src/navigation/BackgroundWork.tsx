@@ -1,0 +1,4 @@
+/** Runs for as long as an athlete is signed in, whichever screen is showing. */
+export function BackgroundWork() {
+  return null;
+}

@@ -1,0 +1,6 @@
+import { crashReports } from '@/lib/crashReports';
+import { currentAccountId, useSession } from '@/store/session';
+
+export function reportCrashesOfThisUser() {
+  useSession.subscribe(() => void crashReports.identify(currentAccountId() ?? ''));
+}
