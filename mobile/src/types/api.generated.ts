@@ -1619,12 +1619,7 @@ export interface paths {
                         challengeId: string | null;
                         startedAtMs: number;
                         sentAtMs: number;
-                        piece: {
-                            /** @enum {number} */
-                            version: 1;
-                        } & {
-                            [key: string]: unknown;
-                        };
+                        piece: components["schemas"]["PackedPieceInput"];
                     };
                 };
             };
@@ -2317,6 +2312,35 @@ export interface components {
             previous: number | null;
             next: number | null;
         };
+        PackedPieceInput: {
+            /** @constant */
+            version: 1;
+            serial: string | null;
+            firmware: string | null;
+            machineTypes: number[];
+            programs: {
+                workoutType: number;
+                durationType: number;
+                target: number;
+            }[];
+            /** @description One list per field. Each number is the change from the sample before, starting at 0 */
+            samples: {
+                elapsedCs: number[];
+                distanceDm: number[];
+                isActive: number[];
+                speedMmPerSec: number[];
+                rate: number[];
+                heartRate: number[];
+            };
+            summary: {
+                elapsedCs: number;
+                distanceDm: number;
+                avgRate: number;
+            } | null;
+            /** @enum {string} */
+            ending: "finished" | "quit" | "linkLost" | "left" | "interrupted";
+            phoneMs: number;
+        };
         SharedResultInput: {
             score: number | null;
             checks: {
@@ -2366,6 +2390,15 @@ export interface components {
                 /** @enum {string} */
                 id: "live" | "serial" | "dropped" | "gap" | "distance" | "workout" | "finished";
                 passed: boolean;
+                cause: ("streamReused" | "timeMismatch" | "fasterThanLive" | "noSerial" | "tooManyDropped" | "gapTooLong" | "distanceMismatch" | "wrongMachine" | "wrongKind" | "wrongTarget" | "notStarted" | "quit" | "linkLost" | "left" | "interrupted" | "offTarget") | null;
+                reading: {
+                    measured: number;
+                    limit: number;
+                    /** @enum {string} */
+                    bound: "atMost" | "atLeast" | "exactly";
+                    /** @enum {string} */
+                    unit: "seconds" | "meters" | "percent";
+                } | null;
             }[];
             flags: ("effort" | "record")[];
             sampleCount: number;
@@ -2391,6 +2424,15 @@ export interface components {
                 /** @enum {string} */
                 id: "live" | "serial" | "dropped" | "gap" | "distance" | "workout" | "finished";
                 passed: boolean;
+                cause: ("streamReused" | "timeMismatch" | "fasterThanLive" | "noSerial" | "tooManyDropped" | "gapTooLong" | "distanceMismatch" | "wrongMachine" | "wrongKind" | "wrongTarget" | "notStarted" | "quit" | "linkLost" | "left" | "interrupted" | "offTarget") | null;
+                reading: {
+                    measured: number;
+                    limit: number;
+                    /** @enum {string} */
+                    bound: "atMost" | "atLeast" | "exactly";
+                    /** @enum {string} */
+                    unit: "seconds" | "meters" | "percent";
+                } | null;
             }[];
             flags: ("effort" | "record")[];
             sampleCount: number;
@@ -2404,12 +2446,7 @@ export interface components {
             invalidReason: ("failedChecks" | "late" | "alreadyRaced" | "challengeClosed" | "notOnLadder" | "voided" | "weighInRevoked") | null;
             voidReason: string | null;
             score: number | null;
-            piece: {
-                /** @constant */
-                version: 1;
-            } & {
-                [key: string]: unknown;
-            };
+            piece: components["schemas"]["PackedPieceInput"];
             weightKg: number | null;
         };
         ResultForReviewInput: {
@@ -2682,6 +2719,35 @@ export interface components {
             previous: number | null;
             next: number | null;
         };
+        PackedPiece: {
+            /** @constant */
+            version: 1;
+            serial: string | null;
+            firmware: string | null;
+            machineTypes: number[];
+            programs: {
+                workoutType: number;
+                durationType: number;
+                target: number;
+            }[];
+            /** @description One list per field. Each number is the change from the sample before, starting at 0 */
+            samples: {
+                elapsedCs: number[];
+                distanceDm: number[];
+                isActive: number[];
+                speedMmPerSec: number[];
+                rate: number[];
+                heartRate: number[];
+            };
+            summary: {
+                elapsedCs: number;
+                distanceDm: number;
+                avgRate: number;
+            } | null;
+            /** @enum {string} */
+            ending: "finished" | "quit" | "linkLost" | "left" | "interrupted";
+            phoneMs: number;
+        };
         SharedResult: {
             score: number | null;
             checks: {
@@ -2731,6 +2797,15 @@ export interface components {
                 /** @enum {string} */
                 id: "live" | "serial" | "dropped" | "gap" | "distance" | "workout" | "finished";
                 passed: boolean;
+                cause: ("streamReused" | "timeMismatch" | "fasterThanLive" | "noSerial" | "tooManyDropped" | "gapTooLong" | "distanceMismatch" | "wrongMachine" | "wrongKind" | "wrongTarget" | "notStarted" | "quit" | "linkLost" | "left" | "interrupted" | "offTarget") | null;
+                reading: {
+                    measured: number;
+                    limit: number;
+                    /** @enum {string} */
+                    bound: "atMost" | "atLeast" | "exactly";
+                    /** @enum {string} */
+                    unit: "seconds" | "meters" | "percent";
+                } | null;
             }[];
             flags: ("effort" | "record")[];
             sampleCount: number;
@@ -2756,6 +2831,15 @@ export interface components {
                 /** @enum {string} */
                 id: "live" | "serial" | "dropped" | "gap" | "distance" | "workout" | "finished";
                 passed: boolean;
+                cause: ("streamReused" | "timeMismatch" | "fasterThanLive" | "noSerial" | "tooManyDropped" | "gapTooLong" | "distanceMismatch" | "wrongMachine" | "wrongKind" | "wrongTarget" | "notStarted" | "quit" | "linkLost" | "left" | "interrupted" | "offTarget") | null;
+                reading: {
+                    measured: number;
+                    limit: number;
+                    /** @enum {string} */
+                    bound: "atMost" | "atLeast" | "exactly";
+                    /** @enum {string} */
+                    unit: "seconds" | "meters" | "percent";
+                } | null;
             }[];
             flags: ("effort" | "record")[];
             sampleCount: number;
@@ -2769,12 +2853,7 @@ export interface components {
             invalidReason: ("failedChecks" | "late" | "alreadyRaced" | "challengeClosed" | "notOnLadder" | "voided" | "weighInRevoked") | null;
             voidReason: string | null;
             score: number | null;
-            piece: {
-                /** @constant */
-                version: 1;
-            } & {
-                [key: string]: unknown;
-            };
+            piece: components["schemas"]["PackedPiece"];
             weightKg: number | null;
         };
         ResultForReview: {

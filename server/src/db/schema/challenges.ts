@@ -1,6 +1,6 @@
 import { CHALLENGE_STATES, RULINGS, SIDES, TIMELINE_STEPS } from '@erg/core/ladder/vocabulary';
 import { sql } from 'drizzle-orm';
-import { bigserial, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { bigserial, boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { moment, randomId } from './columns';
 import { ladderReference } from './ladders';
 import { mentionedUser } from './users';
@@ -9,6 +9,8 @@ export const challenges = pgTable(
   'challenges',
   {
     id: randomId(),
+    /** Orders challenges made in the same millisecond. It never leaves the server. */
+    sequence: bigserial({ mode: 'number' }).notNull(),
     ladderId: ladderReference(),
     challengerId: mentionedUser(),
     targetId: mentionedUser(),
@@ -24,7 +26,10 @@ export const challenges = pgTable(
     winnerId: uuid().generatedAlwaysAs(
       sql`case winner when 'challenger' then challenger_id when 'target' then target_id end`,
     ),
+    /** When it closed, in whichever state. A later ruling does not move it. */
     resolvedAt: moment(),
+    /** Decided by someone leaving, so that no piece bears on the outcome. */
+    isForfeit: boolean().notNull().default(false),
     /** The entries the winner climbed past, which undoing the win needs. */
     passedEntryIds: uuid().array().notNull().default([]),
     /** The next deadline while the challenge is open, otherwise null. */
@@ -41,6 +46,8 @@ export const challenges = pgTable(
       .where(sql`due_at is not null`),
   ],
 );
+
+export type ChallengeRow = typeof challenges.$inferSelect;
 
 export const challengeReference = () =>
   uuid().references(() => challenges.id, { onDelete: 'cascade' });

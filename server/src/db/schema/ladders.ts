@@ -1,6 +1,8 @@
+import { AGE_GROUPS } from '@erg/core/ladder/ageGroup';
 import { LADDER_TYPES, SCORE_UNITS } from '@erg/core/ladder/vocabulary';
+import { SEX_CATEGORIES } from '@erg/core/people/profile';
 import { EVENT_KINDS, MACHINES } from '@erg/core/race/event';
-import { boolean, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { decimal, moment, randomId } from './columns';
 import { gymReference } from './gyms';
 import { owner } from './users';
@@ -16,6 +18,8 @@ export const ladders = pgTable(
     type: text({ enum: LADDER_TYPES }).notNull(),
     isPrivate: boolean().notNull(),
     challengeReach: integer().notNull().default(3),
+    /** The year for which its entries' age groups were worked out. */
+    ageGroupYear: integer().notNull().default(0),
     createdAt: moment().notNull(),
   },
   (t) => [
@@ -44,6 +48,15 @@ export const ladderEntries = pgTable(
     lockedUntil: moment(),
     isPlaced: boolean().notNull().default(false),
     status: text({ enum: ['active', 'left'] }).notNull(),
+    /** Both follow the profile, and are kept here so that one index serves every filter. */
+    ageGroup: text({ enum: AGE_GROUPS }).notNull(),
+    sexCategory: text({ enum: SEX_CATEGORIES }).notNull(),
   },
-  (t) => [unique('ladder_entries_once').on(t.userId, t.ladderId)],
+  (t) => [
+    unique('ladder_entries_once').on(t.userId, t.ladderId),
+    index('ladder_entries_by_category').on(t.ladderId, t.ageGroup, t.sexCategory, t.rank),
+  ],
 );
+
+export type LadderRow = typeof ladders.$inferSelect;
+export type EntryRow = typeof ladderEntries.$inferSelect;

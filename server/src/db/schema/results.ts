@@ -1,6 +1,17 @@
 import type { Verdict } from '@erg/core/race/verdict';
 import { RESULT_REJECTIONS } from '@erg/core/ladder/vocabulary';
-import { boolean, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import {
+  bigserial,
+  boolean,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { challengeReference } from './challenges';
 import { bytes, decimal, moment } from './columns';
 import { ladderReference } from './ladders';
@@ -12,6 +23,8 @@ export const raceResults = pgTable(
   {
     /** Made by the app, so that a repeated upload is recognised. */
     id: uuid().primaryKey(),
+    /** The order of receipt. It never leaves the server. */
+    sequence: bigserial({ mode: 'number' }).notNull(),
     ladderId: ladderReference(),
     /** Null for a time trial. */
     challengeId: challengeReference(),
@@ -19,12 +32,12 @@ export const raceResults = pgTable(
     monitorSerial: text(),
     startedAt: moment().notNull(),
     receivedAt: moment().notNull(),
-    elapsedSec: decimal(1).notNull(),
-    distanceM: decimal(1).notNull(),
-    avgWatts: decimal(1).notNull(),
-    avgRate: decimal(1).notNull(),
+    elapsedSec: doublePrecision().notNull(),
+    distanceM: doublePrecision().notNull(),
+    avgWatts: doublePrecision().notNull(),
+    avgRate: doublePrecision().notNull(),
     sampleCount: integer().notNull(),
-    droppedPct: decimal(2).notNull(),
+    droppedPct: doublePrecision().notNull(),
     checks: jsonb().$type<Verdict['checks']>().notNull(),
     flags: jsonb().$type<Verdict['flags']>().notNull(),
     isFlagged: boolean().notNull(),
@@ -34,16 +47,23 @@ export const raceResults = pgTable(
     /** Null when invalid, or when a Power-to-Weight piece had no weigh-in. */
     score: decimal(2),
     weighInId: uuid().references(() => weighIns.id, { onDelete: 'set null' }),
+    /** The entries that a placing time trial climbed past, which voiding it needs. */
+    passedEntryIds: uuid().array().notNull().default([]),
     /** Set on the first result to bring a sample stream; a second one is a reuse. */
     streamHash: text().unique(),
   },
   (t) => [
-    index().on(t.userId, t.receivedAt),
+    index().on(t.userId, t.sequence),
     index().on(t.challengeId),
     index().on(t.weighInId),
-    index().on(t.ladderId, t.isFlagged, t.receivedAt),
+    index().on(t.ladderId, t.sequence),
+    index()
+      .on(t.isFlagged, t.sequence)
+      .where(sql`status = 'valid'`),
   ],
 );
+
+export type ResultRow = typeof raceResults.$inferSelect;
 
 export const raceSamples = pgTable('race_samples', {
   resultId: uuid()

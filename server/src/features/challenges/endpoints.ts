@@ -1,9 +1,10 @@
 import { CHALLENGE_STATES, RULINGS, SIDES, TIMELINE_STEPS } from '@erg/core/ladder/vocabulary';
 import { z } from 'zod';
 import { endpoint, idParams, instant } from '../../http/endpoint';
-import { pageOf, pageQuerySchema } from '../../http/paging';
+import { pageOf } from '../../http/paging';
 import { ladderSummarySchema } from '../ladders/endpoints';
 import { ownResultSchema, sharedResultSchema } from '../results/endpoints';
+import { idCursorSchema } from '../results/pages';
 
 const partySchema = z
   .object({
@@ -51,7 +52,7 @@ const response = { 200: challengeSchema };
 
 export const listChallenges = endpoint('GET', '/challenges', {
   summary: 'Open challenges to or from the caller, or their closed ones',
-  querystring: pageQuerySchema.extend({ segment: z.enum(['incoming', 'outgoing', 'history']) }),
+  querystring: idCursorSchema.extend({ segment: z.enum(['incoming', 'outgoing', 'history']) }),
   response: { 200: pageOf(challengeSchema) },
 });
 

@@ -53,6 +53,8 @@ const entryInReachSchema = z
   })
   .meta({ id: 'EntryInReach' });
 
+export const MAX_STANDINGS_ROWS = 100;
+
 const rankCursor = z.coerce.number().int().min(0).max(100_000_000).optional();
 
 export const standingsQuerySchema = z.object({
@@ -60,7 +62,7 @@ export const standingsQuerySchema = z.object({
   sexCategory: z.enum(SEX_CATEGORIES).optional(),
   afterRank: rankCursor,
   beforeRank: rankCursor,
-  limit: z.coerce.number().int().min(1).max(100).default(50),
+  limit: z.coerce.number().int().min(1).max(MAX_STANDINGS_ROWS).default(50),
 });
 
 export const standingsPageSchema = z

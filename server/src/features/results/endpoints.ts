@@ -1,17 +1,18 @@
 import { RESULT_REJECTIONS } from '@erg/core/ladder/vocabulary';
 import { reasonSchema } from '@erg/core/people/text';
 import { packedPieceSchema } from '@erg/core/race/packedPiece';
-import { figuresSchema, verdictSchema } from '@erg/core/race/verdict';
+import { checkOutcomeSchema, figuresSchema, verdictSchema } from '@erg/core/race/verdict';
 import { z } from 'zod';
 import { done, endpoint, idParams, instant } from '../../http/endpoint';
-import { pageOf, pageQuerySchema, scopeQuerySchema } from '../../http/paging';
+import { pageOf, scopeQuerySchema } from '../../http/paging';
 import { ladderSummarySchema } from '../ladders/endpoints';
+import { idCursorSchema } from './pages';
 
 /** What an opponent may know of a piece. `figures` is null on a Power-to-Weight ladder. */
 export const sharedResultSchema = z
   .object({
     score: z.number().nullable(),
-    checks: verdictSchema.shape.checks,
+    checks: z.array(checkOutcomeSchema),
     figures: figuresSchema.nullable(),
   })
   .meta({ id: 'SharedResult' });
@@ -57,7 +58,7 @@ export const uploadResult = endpoint('PUT', '/results/:id', {
 
 export const listOwnResults = endpoint('GET', '/results', {
   summary: "The caller's results, newest first",
-  querystring: pageQuerySchema,
+  querystring: idCursorSchema,
   response: { 200: pageOf(ownResultSchema) },
 });
 
@@ -73,7 +74,7 @@ export const readOwnResult = endpoint('GET', '/results/:id', {
 
 export const listResultsForReview = endpoint('GET', '/review/results', {
   summary: "Valid results on a gym's ladders or the public ones, flagged first",
-  querystring: pageQuerySchema.extend(scopeQuerySchema.shape),
+  querystring: idCursorSchema.extend(scopeQuerySchema.shape),
   response: {
     200: pageOf(
       z

@@ -1,0 +1,1 @@
+ALTER TABLE "users" ADD CONSTRAINT "users_auth_subject_auth_users_id_fk" FOREIGN KEY ("auth_subject") REFERENCES "public"."auth_users"("id") ON DELETE cascade ON UPDATE no action;

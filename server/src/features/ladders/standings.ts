@@ -1,0 +1,80 @@
+import { AGE_GROUPS } from '@erg/core/ladder/ageGroup';
+import { obstacleTo } from '@erg/core/ladder/reach';
+import { SEX_CATEGORIES } from '@erg/core/people/profile';
+import { eq } from 'drizzle-orm';
+import type { z } from 'zod';
+import type { Context } from '../../context';
+import { ladders, type LadderRow } from '../../db/schema/ladders';
+import { invalid, notFound } from '../../http/refusal';
+import type { Viewer } from '../../http/viewer';
+import { ladderOf } from './catalogue';
+import type { standingsPageSchema, standingsQuerySchema } from './endpoints';
+import { settleLadders } from './lock';
+import { nameOnLadder } from './names';
+import { prepareStandings, type StoredRow } from './standingsQuery';
+
+type Query = z.infer<typeof standingsQuerySchema>;
+type Page = z.infer<typeof standingsPageSchema>;
+
+/** Asks for one row beyond each end of the page, which tells whether there is more that way. */
+function windowOf({ afterRank, beforeRank, limit }: Query) {
+  if (beforeRank === undefined) {
+    return { boundary: afterRank ?? 0, countAbove: 1, countBelow: limit + 1 };
+  }
+  if (afterRank !== undefined) throw invalid('Give afterRank or beforeRank, not both.');
+  return { boundary: beforeRank - 1, countAbove: limit + 1, countBelow: 1 };
+}
+
+function pageAround(found: Page['rows'], query: Query) {
+  const { boundary } = windowOf(query);
+  const above = found.filter(({ rank }) => rank <= boundary).length;
+  const isUpward = query.beforeRank !== undefined;
+  const start = isUpward ? Math.max(0, above - query.limit) : above;
+  const end = isUpward ? above : above + query.limit;
+  const rows = found.slice(start, end);
+  return {
+    rows,
+    previous: start > 0 ? (rows[0]?.rank ?? boundary + 1) : null,
+    next: end < found.length ? (rows.at(-1)?.rank ?? Math.max(0, boundary)) : null,
+  };
+}
+
+function rowOf(ladder: LadderRow, stored: StoredRow) {
+  const [entryId, rank, ageGroup, score, displayName, alias, ptwAlias, showPublicName] = stored;
+  // Leaving a gym takes an athlete off its ladders, so everyone ranked there is a member.
+  const name = nameOnLadder(ladder, { displayName, alias, ptwAlias, showPublicName }, true);
+  return { entryId, rank, name, ageGroup, score };
+}
+
+export function standingsReader(context: Context) {
+  const everyone = prepareStandings(context.db, false);
+  const filtered = prepareStandings(context.db, true);
+
+  return async function read(viewer: Viewer, ladderId: string, query: Query): Promise<Page> {
+    const { ageGroup, sexCategory } = query;
+    const now = context.clock.now();
+    const [found] = await (ageGroup || sexCategory ? filtered : everyone).execute({
+      ...windowOf(query),
+      ladderId,
+      userId: viewer.userId,
+      now: now.toISOString(),
+      ageGroups: JSON.stringify(ageGroup ? [ageGroup] : AGE_GROUPS),
+      sexCategories: JSON.stringify(sexCategory ? [sexCategory] : SEX_CATEGORIES),
+    });
+    if (!found) throw notFound('ladder');
+    if (found.isUnsettled) {
+      await settleLadders(context, eq(ladders.id, ladderId));
+      return read(viewer, ladderId, query);
+    }
+
+    const own = { lockedUntil: found.mine?.lockedUntil ?? null, outgoing: found.outgoing };
+    const inReach = (found.rivals ?? []).map(([entryId, until, incoming]) => {
+      const lockedUntil = until === null ? null : new Date(until);
+      const obstacle = obstacleTo(own, { lockedUntil, incoming }, now);
+      const blockedUntil = obstacle?.until?.toISOString() ?? null;
+      return { entryId, block: obstacle?.block ?? null, blockedUntil };
+    });
+    const rows = (found.rows ?? []).map((stored) => rowOf(found.ladder, stored));
+    return { ladder: ladderOf(found, now), inReach, ...pageAround(rows, query) };
+  };
+}
