@@ -14,3 +14,6 @@ export const eventTitle = (event: RaceEvent) =>
 /** "Open", or "Power-to-Weight · Harbour Rowing Club" */
 export const ladderKind = (ladder: Pick<Schemas['LadderSummary'], 'type' | 'gym'>) =>
   dotted(i18n.t(`common.ladderType.${ladder.type}`), ladder.gym?.name);
+
+/** "8.02%", or "5%" */
+export const percentText = (percent: number) => `${Number(percent.toFixed(2))}%`;

@@ -1,1 +1,231 @@
-export const diagnostics = {} as const;
+export const diagnostics = {
+  title: 'Race diagnostics',
+  standing: {
+    counted: {
+      short: 'Passed checks',
+      title: 'Passed checks',
+      message: 'The server ran the checks again, and this piece counts.',
+    },
+    passed: {
+      short: 'Passed checks',
+      title: 'Passed checks',
+      message: 'Every check passed on this device.',
+    },
+    weighInNeeded: {
+      short: 'Weigh-in needed.',
+      title: 'Weigh-in needed.',
+      message:
+        'The piece passed checks and is stored, but it has no score: no weigh-in was valid when it began. Once one is approved, race again.',
+    },
+    incomplete: {
+      short: 'Incomplete',
+      title: 'Incomplete',
+      message: 'What was recorded is kept, but it does not count.',
+    },
+    failedChecks: {
+      short: 'Invalid',
+      title: 'Invalid',
+      message: 'The piece is kept, but it does not count.',
+    },
+    late: {
+      short: 'Too late',
+      title: 'Uploaded too late',
+      message: 'It reached the server after the deadline, so it is kept but does not count.',
+    },
+    alreadyRaced: {
+      short: 'Not counted',
+      title: 'Not counted',
+      message: 'You already had a valid piece in this challenge, and the first one is final.',
+    },
+    challengeClosed: {
+      short: 'Not counted',
+      title: 'Not counted',
+      message: 'The challenge was no longer open when this piece reached the server.',
+    },
+    notOnLadder: {
+      short: 'Not counted',
+      title: 'Not counted',
+      message: 'You were no longer on the ladder when this piece reached the server.',
+    },
+    voided: {
+      short: 'Voided',
+      title: 'Voided',
+      message: 'A reviewer or gym admin voided this piece, so it no longer counts.',
+    },
+    weighInRevoked: {
+      short: 'Voided',
+      title: 'Voided',
+      message: 'The approval of the weigh-in behind its score was revoked. Weigh-in says why.',
+    },
+  },
+  voidReason: 'Reason given',
+  upload: {
+    pending: 'Pending upload',
+    refused: 'Upload refused',
+    practice: 'Practice',
+    saved: 'Saved on this device. It uploads by itself when there is a connection.',
+    deadline: 'It must reach the server by {{moment}} ({{relative}}).',
+    overdue: 'The deadline passed on {{moment}}, so it will be stored but not counted.',
+    due: 'Due {{moment}}',
+    now: 'Upload now',
+    practiceNote: 'Practice stays on this device and is never uploaded.',
+    waiting_one: '1 race is waiting to upload',
+    waiting_other: '{{count}} races are waiting to upload',
+    recoveredTitle: 'A race was cut short',
+    recovered:
+      'The app closed during your {{event}}. What it recorded is kept as an incomplete race.',
+    seeDiagnostics: 'See diagnostics',
+  },
+  purpose: { challenge: 'Challenge', timeTrial: 'Time trial', practice: 'Practice' },
+  figure: {
+    time: 'Time',
+    metres: 'Metres',
+    watts: 'Watts',
+    rate: { row: 'Rate', ski: 'Rate', bike: 'Cadence' },
+    pace: 'Pace',
+    heartRate: 'Heart rate',
+  },
+  sum: '{{watts}} W ÷ {{kg}} kg = {{score}}',
+  sumNote: 'Only you see this sum. Other athletes see the W/kg and nothing else.',
+  sumOffline: 'The weight behind this score is not kept on this device. Go online to see the sum.',
+  scoreAfterUpload: 'The server works out your W/kg once the piece is uploaded.',
+  checks: 'Checks',
+  checksPassed: '{{passed}} of {{total}} checks passed',
+  passed: 'Passed',
+  failed: 'Failed',
+  check: {
+    live: 'Live monitor stream',
+    serial: 'Monitor serial',
+    dropped: 'Dropped packets',
+    gap: 'Longest gap',
+    distance: 'Distance matches samples',
+    workout: 'Workout matches event',
+    finished: 'Finished on the monitor',
+  },
+  bound: { atMost: 'at most {{limit}}', atLeast: 'at least {{limit}}', exactly: 'of {{limit}}' },
+  cause: {
+    streamReused: {
+      what: 'The server already has this sample stream as another result.',
+      advice: 'Each result needs its own piece, so race again.',
+    },
+    timeMismatch: {
+      what: 'The time in the monitor’s summary differs from its live stream.',
+      advice: 'Race again. If it happens twice, share the recording with whoever runs your ladder.',
+    },
+    fasterThanLive: {
+      what: 'The samples arrived faster than the piece could have been raced.',
+      advice: 'Connect before you start, and race on the monitor in real time.',
+    },
+    noSerial: {
+      what: 'The monitor gave no serial number.',
+      advice: 'Connect again. If it still gives none, update its firmware or use another monitor.',
+    },
+    tooManyDropped: {
+      what: 'Too many Bluetooth packets were dropped.',
+      advice: 'Keep the phone beside the monitor, and disconnect headphones and other erg apps.',
+    },
+    gapTooLong: {
+      what: 'The monitor was out of contact for too long.',
+      advice: 'Keep the phone beside the monitor with this app open, and check the batteries.',
+    },
+    distanceMismatch: {
+      what: 'The reported distance differs from the distance in the samples.',
+      advice: 'Race again. If it happens twice, share the recording with whoever runs your ladder.',
+    },
+    wrongMachine: {
+      what: 'The monitor belongs to another kind of machine.',
+      advice: 'Connect to the machine that the event names.',
+    },
+    wrongKind: {
+      what: 'The monitor ran another kind of workout.',
+      advice: 'Wait for Ready, and press no buttons on the monitor before you start.',
+    },
+    wrongTarget: {
+      what: 'The monitor was set to another distance or time.',
+      advice: 'Wait for Ready, and press no buttons on the monitor before you start.',
+    },
+    notStarted: {
+      what: 'The piece never started.',
+      advice: 'Wait for Ready, then start on the machine.',
+    },
+    quit: {
+      what: 'The piece was stopped on the monitor before its end.',
+      advice: 'Keep going until the monitor ends the piece by itself.',
+    },
+    linkLost: {
+      what: 'The monitor was lost for more than 10 seconds.',
+      advice: 'Keep the phone beside the monitor, and check the monitor’s batteries.',
+    },
+    left: {
+      what: 'The race was ended in the app before the finish.',
+      advice: 'Stay on the Race screen until the monitor ends the piece.',
+    },
+    interrupted: {
+      what: 'The app closed during the piece.',
+      advice: 'Keep the app open and the phone charged until the finish.',
+    },
+    offTarget: {
+      what: 'The monitor ended the piece away from its target.',
+      advice: 'Race again. If it happens twice, share the recording with whoever runs your ladder.',
+    },
+  },
+  flagged: 'Flagged',
+  flagsTitle: 'Flagged for review',
+  flagsNote: 'A flag does not make a piece invalid. It puts it first in the reviewer’s list.',
+  flag: {
+    effort: 'The speed that the monitor reported does not add up to the distance.',
+    record: 'The average power is above the best known for a piece this long.',
+  },
+  figuresHidden: 'Figures are hidden, because they would give away the athlete’s weight.',
+  chart: {
+    title: 'The piece',
+    metric: 'Chart',
+    spoken: '{{metric}} over the piece, from {{low}} to {{high}}',
+    gap: 'Gap in the stream',
+  },
+  splits: 'Splits',
+  stream: {
+    title: 'Connection',
+    samples: 'Samples',
+    dropped: 'Dropped',
+    gaps: 'Gaps',
+    summary: '{{samples}} samples, {{dropped}} dropped',
+    gapAt: 'Gap at {{time}}',
+    missed: '{{count}} packets missed',
+    allGaps: 'Show all {{count}} gaps',
+    serial: 'Monitor serial',
+    firmware: 'Firmware',
+  },
+  share: 'Share recording',
+  shareNote:
+    'The recording holds everything the monitor sent, with its serial and your heart rate. It is how a problem with a monitor gets reported.',
+  sharePtwNote: 'With your W/kg, its time and distance give away your weight.',
+  shareFailed: 'The recording could not be shared.',
+  remove: {
+    title: 'Delete this race?',
+    message: 'It is only on this device, and cannot be brought back.',
+    action: 'Delete',
+  },
+  raceAgain: 'Race again',
+  weighIn: 'Go to Weigh-in',
+  results: {
+    title: 'My results',
+    onDevice: 'Only on this device',
+    uploaded: 'Uploaded',
+    empty: 'No uploaded results yet',
+    emptyHint: 'Race a challenge or a time trial, or try the monitor in Practice first.',
+  },
+  review: {
+    title: 'Results review',
+    intro: 'Results that count, flagged ones first and then the newest.',
+    empty: 'No results to review',
+    emptyHint: 'Valid pieces appear here as athletes upload them.',
+    void: 'Void',
+    voidSpoken: 'Void the result of {{name}}',
+    voidTitle: 'Void this result?',
+    voidMessage:
+      '{{name}} loses this {{event}} score, and any rank that it won. This cannot be undone.',
+    voidHint: 'The athlete will see this.',
+    voided: 'Result voided.',
+  },
+} as const;
