@@ -1,0 +1,32 @@
+import { queryOptions, useQuery } from '@tanstack/react-query';
+import type { Schemas } from '@/types/api';
+import { answerOf, api } from '../api/client';
+import { keptOnDisk } from './queryClient';
+
+export type WeighedLadder = Pick<Schemas['LadderSummary'], 'type' | 'gym'>;
+
+/** Holds dates and no weight, so it may be kept for reading offline. */
+export const weighInScopesQuery = queryOptions({
+  ...keptOnDisk,
+  queryKey: ['weighInScopes'],
+  queryFn: async () => (await answerOf(api.GET('/api/weigh-ins/scopes'))).scopes,
+});
+
+/** Newest first. It holds weights, so it stays in memory and goes with its screen. */
+export const ownWeighInsQuery = queryOptions({
+  queryKey: ['ownWeighIns'],
+  queryFn: async () => (await answerOf(api.GET('/api/weigh-ins'))).weighIns,
+});
+
+/** The platform's decision counts on every ladder, and a gym's on its own. */
+export const countsOn = (ladder: WeighedLadder, { gym }: Pick<WeighedLadder, 'gym'>) =>
+  gym === null || gym.id === ladder.gym?.id;
+
+/** The weight that would score a piece now. Null on an Open ladder, without one, and offline. */
+export function useVerifiedWeightKg(ladder: WeighedLadder | null) {
+  const isWeighed = ladder?.type === 'ptw';
+  const { data } = useQuery({ ...ownWeighInsQuery, enabled: isWeighed });
+  if (!isWeighed) return null;
+  const newest = data?.find((weighIn) => weighIn.state === 'approved' && countsOn(ladder, weighIn));
+  return newest?.weightKg ?? null;
+}
