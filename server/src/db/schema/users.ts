@@ -1,10 +1,11 @@
 import { SEX_CATEGORIES } from '@erg/core/people/profile';
 import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { authUserReference } from './auth';
 import { moment, randomId } from './columns';
 
 export const users = pgTable('users', {
   id: randomId(),
-  authSubject: text().notNull().unique(),
+  authSubject: authUserReference().unique(),
   displayName: text().notNull(),
   alias: text().notNull(),
   ptwAlias: text().notNull(),

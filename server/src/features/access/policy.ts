@@ -11,7 +11,7 @@ import { hasAdminBesides, isAdminOf, isMemberOf } from './membership';
 // Who may see or decide what. Each rule is a query condition, so that lists and single reads agree.
 
 /** A condition on `ladders`. */
-export const maySeeLadder = (viewer: Viewer) =>
+export const maySeeLadder = (viewer: { userId: string | SQLWrapper }) =>
   sql<boolean>`(${ladders.gymId} is null or ${isMemberOf(viewer.userId, ladders.gymId)})`;
 
 /** A gym's admins judge its scope, and platform reviewers the public one, where `gymId` is null. */

@@ -1,3 +1,4 @@
+import { hasPassed } from '@erg/core/ladder/deadlines';
 import { and, desc, eq, gt, inArray, isNull, lte, or } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { weighIns } from '../../db/schema/weighIns';
@@ -21,3 +22,7 @@ export async function weighInAt(db: Database, userId: string, gymId: string | nu
     .limit(1);
   return weighIn ?? null;
 }
+
+/** An approval reads as expired from its last second on, whether or not the sweep has run. */
+export const stateAt = ({ state, expiresAt }: typeof weighIns.$inferSelect, now: Date) =>
+  state === 'approved' && expiresAt && hasPassed(expiresAt, now) ? 'expired' : state;

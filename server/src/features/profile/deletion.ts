@@ -1,0 +1,68 @@
+import { and, eq, inArray, isNull, or, sql } from 'drizzle-orm';
+import { deleteCredentials } from '../../auth/accounts';
+import type { Clock, Context } from '../../context';
+import type { Database } from '../../db/database';
+import { challenges, disputes } from '../../db/schema/challenges';
+import { gyms } from '../../db/schema/gyms';
+import { ladderEntries, ladders } from '../../db/schema/ladders';
+import { raceResults } from '../../db/schema/results';
+import { users } from '../../db/schema/users';
+import { lockAthletes, lockGyms } from '../access/locks';
+import { isMemberOf } from '../access/membership';
+import { involves } from '../challenges/conditions';
+import { passOnOrClose } from '../gyms/leaving';
+import { withdraw } from '../ladders/entries';
+import { lockLadders } from '../ladders/lock';
+
+/** What opponents keep is the outcome, with no words by or about the person. */
+async function scrubChallenges(tx: Database, userId: string) {
+  const hasNoOtherParty = or(isNull(challenges.challengerId), isNull(challenges.targetId));
+  await tx.delete(challenges).where(and(involves(userId), hasNoOtherParty));
+  const theirs = tx.select({ id: challenges.id }).from(challenges).where(involves(userId));
+  await tx
+    .update(disputes)
+    .set({ reason: null, rulingReason: null })
+    .where(inArray(disputes.challengeId, theirs));
+}
+
+async function scrubPassedEntries(tx: Database, userId: string) {
+  for (const table of [challenges, raceResults]) {
+    await tx
+      .update(table)
+      .set({ passedEntryIds: sql`array_remove(${table.passedEntryIds}, ${ladderEntries.id})` })
+      .from(ladderEntries)
+      .where(
+        and(
+          eq(ladderEntries.userId, userId),
+          eq(ladderEntries.ladderId, table.ladderId),
+          sql`${ladderEntries.id} = any(${table.passedEntryIds})`,
+        ),
+      );
+  }
+}
+
+/** Puts right what deleting the athlete's row would leave behind or out of order. */
+async function releaseAthlete(tx: Database, clock: Clock, userId: string) {
+  const joined = await lockGyms(tx, isMemberOf(userId, gyms.id));
+  const ownedIds = joined.filter((gym) => gym.ownerUserId === userId).map((gym) => gym.id);
+  const entered = tx
+    .select({ id: ladderEntries.ladderId })
+    .from(ladderEntries)
+    .where(eq(ladderEntries.userId, userId));
+  await lockLadders(tx, clock, or(inArray(ladders.id, entered), inArray(ladders.gymId, ownedIds)));
+  await withdraw(tx, clock, { userId, openChallenges: 'void' });
+  for (const gymId of ownedIds) await passOnOrClose(tx, gymId, userId);
+  await scrubChallenges(tx, userId);
+  await scrubPassedEntries(tx, userId);
+}
+
+export function eraseAccount({ db, clock }: Context, authSubject: string) {
+  return db.transaction(async (tx) => {
+    // One at a time: two people who reviewed each other's weigh-ins could otherwise deadlock.
+    await tx.execute(sql`select pg_advisory_xact_lock(hashtext('account deletion'))`);
+    const [user] = await lockAthletes(tx, eq(users.authSubject, authSubject));
+    if (user) await releaseAthlete(tx, clock, user.id);
+    // The profile, and every row that it owns, goes by cascade.
+    await deleteCredentials(tx, authSubject);
+  });
+}
