@@ -1,29 +1,42 @@
+import type * as Crashlytics from '@react-native-firebase/crashlytics';
 import Constants from 'expo-constants';
-
-/** Loaded lazily: a build without the operator's Firebase files has no native side to call. */
-async function withCrashlytics(
-  use: (library: typeof import('@react-native-firebase/crashlytics')) => unknown,
-) {
-  if (Constants.expoConfig?.extra?.hasFirebase !== true) return;
-  await use(await import('@react-native-firebase/crashlytics'));
-}
 
 /** Keeps the type and the stack. A message can quote whatever the app was handling. */
 function withoutMessage(error: unknown) {
   const original = error instanceof Error ? error : new Error();
-  const frames = (original.stack ?? '').split(original.message).join('').split('\n');
+  const lines = (original.stack ?? '').replace(original.message, '').split('\n');
   const bare = new Error(original.name);
-  bare.stack = frames.filter((line) => /^\s*at /.test(line)).join('\n');
+  bare.stack = lines.filter((line) => /^\s*at /.test(line)).join('\n');
   return bare;
+}
+
+/** Loaded lazily: a build without the operator's Firebase files has no native side to call. */
+async function load() {
+  if (Constants.expoConfig?.extra?.hasFirebase !== true) return null;
+  const library = await import('@react-native-firebase/crashlytics');
+  const crashlytics = library.getCrashlytics();
+  // Starting it put its own handler on uncaught errors, and that one would send the message.
+  const report = ErrorUtils.getGlobalHandler();
+  ErrorUtils.setGlobalHandler((error, isFatal) => report(withoutMessage(error), isFatal));
+  return { library, crashlytics };
+}
+
+let loading: ReturnType<typeof load> | undefined;
+
+async function withCrashlytics(
+  call: (library: typeof Crashlytics, crashlytics: Crashlytics.Crashlytics) => unknown,
+) {
+  const loaded = await (loading ??= load());
+  if (loaded) await call(loaded.library, loaded.crashlytics);
 }
 
 export const crashReports = {
   /** The user id is the only thing a report says about the person. */
   identify: (userId: string) =>
-    withCrashlytics(({ getCrashlytics, setUserId }) => setUserId(getCrashlytics(), userId)),
+    withCrashlytics(({ setUserId }, crashlytics) => setUserId(crashlytics, userId)),
 
   record: (error: unknown) =>
-    withCrashlytics(({ getCrashlytics, recordError }) =>
-      recordError(getCrashlytics(), withoutMessage(error)),
+    withCrashlytics(({ recordError }, crashlytics) =>
+      recordError(crashlytics, withoutMessage(error)),
     ),
 };
