@@ -1,15 +1,7 @@
 import { resolve } from 'node:path';
-import ipaddr from 'ipaddr.js';
 import { z } from 'zod';
+import { isLocalHost } from './http/addresses';
 import { BUILT_WEB_DIR } from './paths';
-
-const LOCAL_RANGES = ['loopback', 'private', 'linkLocal', 'uniqueLocal', 'carrierGradeNat'];
-
-export const isLocalAddress = (address: string) =>
-  ipaddr.isValid(address) && LOCAL_RANGES.includes(ipaddr.process(address).range());
-
-const isLocalHost = (hostname: string) =>
-  /(^|\.)localhost$|\.local$/.test(hostname) || isLocalAddress(hostname.replace(/^\[|\]$/g, ''));
 
 const publicUrlSchema = z
   .url({ protocol: /^https?$/, error: 'must be an address such as https://ladder.example.org' })

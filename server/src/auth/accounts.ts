@@ -2,8 +2,8 @@ import { createHash, randomUUID } from 'node:crypto';
 import { addYears } from 'date-fns';
 import { eq, sql } from 'drizzle-orm';
 import type { Database } from '../db/database';
-import { authUsers, authVerifications } from '../db/schema/auth';
-import { oauthAccessTokens } from '../db/schema/oauth';
+import { authSessions, authUsers, authVerifications } from '../db/schema/auth';
+import { oauthAccessTokens, oauthRefreshTokens } from '../db/schema/oauth';
 
 export const APP_CLIENT_ID = 'erg-ladder-app';
 export const APP_SCOPES = ['offline_access'];
@@ -40,8 +40,16 @@ export async function emailOf(db: Database, authSubject: string) {
   return account?.email ?? null;
 }
 
+export async function authSubjectOf(db: Database, email: string) {
+  const [account] = await db
+    .select({ id: authUsers.id })
+    .from(authUsers)
+    .where(eq(authUsers.email, email));
+  return account?.id ?? null;
+}
+
 /** Unused codes and reset links name their account inside their value, with no foreign key. */
-export const deleteUnusedCodes = (db: Database, authSubject: string) =>
+const deleteUnusedCodes = (db: Database, authSubject: string) =>
   db.delete(authVerifications).where(sql`strpos(${authVerifications.value}, ${authSubject}) > 0`);
 
 /** Removes the email, password, sessions, tokens and unused links of an account. */
@@ -49,3 +57,12 @@ export async function deleteCredentials(tx: Database, authSubject: string) {
   await deleteUnusedCodes(tx, authSubject);
   await tx.delete(authUsers).where(eq(authUsers.id, authSubject));
 }
+
+/** Signs an account out on every device. */
+export const endEverySignIn = (db: Database, authSubject: string) =>
+  db.transaction(async (tx) => {
+    await deleteUnusedCodes(tx, authSubject);
+    for (const table of [oauthRefreshTokens, oauthAccessTokens, authSessions]) {
+      await tx.delete(table).where(eq(table.userId, authSubject));
+    }
+  });

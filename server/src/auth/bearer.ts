@@ -3,8 +3,11 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Database } from '../db/database';
 import { oauthAccessTokens as tokens } from '../db/schema/oauth';
 import { users } from '../db/schema/users';
+import { spendTry } from '../http/rateLimit';
 import { accountOf, viewerOf, type Account } from '../http/viewer';
 import { hashToken } from './accounts';
+
+const READS = ['GET', 'HEAD'];
 
 export function bearerHashOf(request: Pick<FastifyRequest, 'headers'>) {
   const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
@@ -48,7 +51,8 @@ export function enforceAccess(app: FastifyInstance, db: Database) {
     if (request.is404 || access === 'public') return;
     const hash = bearerHashOf(request);
     request.account = hash ? await findAccount(hash) : null;
+    const { authSubject } = accountOf(request);
     if (access === 'athlete') viewerOf(request);
-    else accountOf(request);
+    if (!READS.includes(request.method)) await spendTry(db, 'writesByAccount', authSubject);
   });
 }

@@ -1,25 +1,33 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
-import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
-import { MIGRATIONS_DIR } from '../paths';
 import { DRIZZLE_OPTIONS, type OpenDatabase } from './database';
+import { migrate } from './migrate';
 
-async function migrateAlone(pool: pg.Pool) {
-  const client = await pool.connect();
+// A lost connection fails its own query and is replaced. Unheard, it would end the process.
+const carryOn = () => undefined;
+
+async function migrateAlone(url: string, toVersion?: number) {
+  const client = new pg.Client({ connectionString: url, connectionTimeoutMillis: 10_000 });
+  await client.on('error', carryOn).connect();
   try {
     await client.query("select pg_advisory_lock(hashtext('erg-ladder migrations'))");
-    await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIR });
+    await migrate(drizzle(client), toVersion);
   } finally {
-    // Closing the connection is what releases the lock.
-    client.release(true);
+    // This also releases the lock.
+    await client.end();
   }
 }
 
-export async function openPostgres(url: string): Promise<OpenDatabase> {
-  const pool = new pg.Pool({ connectionString: url, connectionTimeoutMillis: 10_000 });
-  // A lost connection fails its own query and is replaced. Unheard, it would end the process.
-  const carryOn = () => undefined;
+export async function openPostgres(url: string, toVersion?: number): Promise<OpenDatabase> {
+  await migrateAlone(url, toVersion);
+  const pool = new pg.Pool({
+    connectionString: url,
+    connectionTimeoutMillis: 10_000,
+    // An instance that vanishes in mid-transaction must not keep a ladder locked for the others.
+    idle_in_transaction_session_timeout: 60_000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+  });
   pool.on('error', carryOn).on('connect', (client) => client.on('error', carryOn));
-  await migrateAlone(pool);
   return { db: drizzle(pool, DRIZZLE_OPTIONS), close: () => pool.end() };
 }

@@ -1,5 +1,6 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { isOutage } from '../db/outage';
+import { TooManyRequests } from './rateLimit';
 import { invalid, Refusal } from './refusal';
 
 const UNREADABLE = 'The request could not be read.';
@@ -14,7 +15,7 @@ function describeInvalidInput({ validation = [], validationContext }: FastifyErr
 }
 
 /** What to tell the caller about any error, expected or not. */
-export function refusalFor(error: FastifyError, request: FastifyRequest): Refusal {
+function refusalFor(error: FastifyError, request: FastifyRequest): Refusal {
   if (error instanceof Refusal) return error;
   if (error.validation) return invalid(describeInvalidInput(error));
 
@@ -36,8 +37,15 @@ export function refusalFor(error: FastifyError, request: FastifyRequest): Refusa
     : new Refusal(500, 'serverError', 'Something went wrong on the server. Try again.');
 }
 
+/** Sets the status and headers for an error, and returns the problem to put in the body. */
+export function refuse(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
+  const refusal = refusalFor(error, request);
+  if (refusal.status === 401) reply.header('www-authenticate', 'Bearer');
+  if (refusal instanceof TooManyRequests) reply.header('retry-after', refusal.waitSeconds);
+  reply.code(refusal.status);
+  return { code: refusal.code, reason: refusal.message };
+}
+
 export function sendProblem(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
-  const { status, code, message } = refusalFor(error, request);
-  if (status === 401) reply.header('www-authenticate', 'Bearer');
-  reply.code(status).send({ code, reason: message });
+  reply.send(refuse(error, request, reply));
 }

@@ -4,6 +4,7 @@ import { buildApp } from '../../src/app';
 import { createAccountWithToken } from '../../src/auth/accounts';
 import type { Context, Mailer } from '../../src/context';
 import { runStartUpJobs, runSweeps } from '../../src/jobs';
+import { publicUrlOf, readSettings } from '../../src/settings';
 import { clientFor } from './client';
 import { openTestDatabase } from './database';
 
@@ -18,17 +19,21 @@ function movableClock(start: Date) {
 }
 
 /** The real app on an empty database. Start one for each file, and close it in `afterAll`. */
-export async function startTestServer({ hasMail = true } = {}) {
+export async function startTestServer({ hasMail = true, environment = {} } = {}) {
   const database = await openTestDatabase();
   const { db } = database;
   const clock = movableClock(new Date('2027-03-01T09:00:00Z'));
   const logs: string[] = [];
   const mails: Parameters<Mailer['send']>[0][] = [];
   const mailer: Mailer = { send: async (mail) => void mails.push(mail) };
-  const publicUrl = 'http://localhost:3000';
+  const settings = readSettings(environment);
+  const publicUrl = publicUrlOf(settings);
   const context: Context = { db, clock, mailer: hasMail ? mailer : null, publicUrl };
 
-  const app = await buildApp(context, { logSink: { write: (line) => logs.push(line) } });
+  const app = await buildApp(context, {
+    ...settings,
+    logSink: { write: (line) => logs.push(line) },
+  });
   await runStartUpJobs(context);
 
   /** A signed-in account that has no profile yet. */
