@@ -1,4 +1,7 @@
+import { usePush } from '@/services/push/usePush';
+
 /** Runs for as long as an athlete is signed in, whichever screen is showing. */
 export function BackgroundWork() {
+  usePush();
   return null;
 }

@@ -1,9 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { ChallengesScreen } from '@/features/challenges/screens/ChallengesScreen';
+import { LaddersScreen } from '@/features/ladders/screens/LaddersScreen';
 import { ProfileScreen } from '@/features/profile/screens/ProfileScreen';
 import { i18n } from '@/lib/i18n';
 import type { TabRoutes } from '@/lib/routes';
 import { fonts } from '@/lib/theme';
+import { useWaitingCount } from '@/services/push/inbox';
 
 function tab(name: keyof TabRoutes, selected: IconName, resting: IconName) {
   return {
@@ -21,10 +24,28 @@ export const Tabs = createBottomTabNavigator({
     tabBarLabelStyle: { fontFamily: fonts.medium, fontSize: 11, flexShrink: 0 },
   }),
   screens: {
+    Ladders: {
+      screen: LaddersScreen,
+      linking: '',
+      options: tab('Ladders', 'podium', 'podium-outline'),
+    },
+    Challenges: {
+      screen: ChallengesScreen,
+      linking: 'challenges',
+      options: tab('Challenges', 'flash', 'flash-outline'),
+    },
     Profile: {
       screen: ProfileScreen,
       linking: 'profile',
       options: tab('Profile', 'person-circle', 'person-circle-outline'),
     },
   },
+}).with(function BadgedTabs({ Navigator }) {
+  const total = useWaitingCount();
+  const badge = { tabBarBadge: total, tabBarAccessibilityLabel: i18n.t('push.waiting', { total }) };
+  return (
+    <Navigator
+      screenOptions={({ route }) => (route.name === 'Challenges' && total > 0 ? badge : {})}
+    />
+  );
 });

@@ -1,1 +1,15 @@
-export const push = {} as const;
+export const push = {
+  challengeReceived: '{{name}} challenged you on {{event}}.',
+  challengeAccepted: '{{name}} accepted your challenge on {{event}}.',
+  challengeDeclined: 'Your {{event}} challenge with {{name}} was declined.',
+  challengeExpired: 'Your {{event}} challenge with {{name}} expired.',
+  challengeResolved: 'Your {{event}} challenge with {{name}} is decided.',
+  challengeDisputed: '{{name}} disputed your result on {{event}}.',
+  challengeVoid: 'Your {{event}} challenge with {{name}} is void.',
+  weighInApproved: 'Your weigh-in was approved.',
+  weighInRejected: 'Your weigh-in was rejected. Tap to see why.',
+  test: 'Demo: this is a test notification.',
+  andMore_one: '{{lead}} And 1 more update.',
+  andMore_other: '{{lead}} And {{count}} more updates.',
+  waiting: 'Challenges, {{total}} waiting for you',
+} as const;

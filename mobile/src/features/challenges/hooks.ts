@@ -1,0 +1,32 @@
+import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { haptics } from '@/lib/haptics';
+import {
+  challengeListQuery,
+  challengeQuery,
+  type ChallengeSegment,
+} from '@/services/queries/challenges';
+import { useWhileShown } from '@/services/queries/live';
+import { queryClient } from '@/services/queries/queryClient';
+import type { Schemas } from '@/types/api';
+import { answerChallenge, disputeChallenge, type Answer } from './api';
+
+/** Polled, since an opponent's piece that decides nothing sends no notification. */
+export const useLiveChallenge = (id: string) =>
+  useQuery({ ...challengeQuery(id), ...useWhileShown() });
+
+export const useChallengeList = (segment: ChallengeSegment) =>
+  useInfiniteQuery(challengeListQuery(segment));
+
+function showChanged(challenge: Schemas['Challenge']) {
+  haptics.confirmed();
+  queryClient.setQueryData(challengeQuery(challenge.id).queryKey, challenge);
+}
+
+export const useAnswering = (id: string) =>
+  useMutation({
+    mutationFn: (answer: Answer) => answerChallenge(id, answer),
+    onSuccess: showChanged,
+  });
+
+export const raiseDispute = (id: string, reason: string) =>
+  disputeChallenge(id, reason).then(showChanged);
