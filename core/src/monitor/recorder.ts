@@ -49,6 +49,10 @@ export class Recorder {
   private finish: { status: Status; at: number; wasRepeated: boolean } | null = null;
   private summaries: { summary: Summary; isAfterFinish: boolean }[] = [];
 
+  get hasReportedMachine() {
+    return this.readType !== null || this.streamedType !== null;
+  }
+
   /** From 0016, or else from 0032, or else from the monitor's name. */
   get machineTypes() {
     if (this.readType !== null) return [this.readType];

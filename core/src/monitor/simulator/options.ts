@@ -1,3 +1,5 @@
+import type { Machine } from '../../race/event';
+
 /** A span of the monitor's clock. */
 export interface Span {
   atSec: number;
@@ -42,6 +44,14 @@ export interface PieceOptions {
   reorderShare?: number;
   /** Nothing arrives, and the step of the clock is exactly that long. */
   gaps?: readonly Span[];
+}
+
+export interface MonitorOptions extends PieceOptions {
+  machine: Machine;
+  /** From loading the workout to the first pull. The default is 3000; null waits for `start()`. */
+  startAfterMs?: number | null;
+  /** The connection drops, and the monitor cannot be reached for that long. */
+  linkLosses?: readonly Span[];
 }
 
 export const DEFAULT_PERIOD_MS = 510;
