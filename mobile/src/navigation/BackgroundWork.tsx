@@ -1,7 +1,9 @@
+import { useRaceUpkeep } from '@/services/races/useRaceUpkeep';
 import { usePush } from '@/services/push/usePush';
 
 /** Runs for as long as an athlete is signed in, whichever screen is showing. */
 export function BackgroundWork() {
+  useRaceUpkeep();
   usePush();
   return null;
 }

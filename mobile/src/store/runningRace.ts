@@ -12,3 +12,6 @@ export interface RunningRace {
 
 /** The latest race of this launch. It stays, in its last state, until another starts. */
 export const runningRace = createStore<{ race: RunningRace | null }>(() => ({ race: null }));
+
+export const isOver = ({ phase }: RaceState) =>
+  phase === 'ended' || phase === 'failed' || phase === 'cancelled';
