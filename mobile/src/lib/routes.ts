@@ -25,6 +25,7 @@ export type Routes = {
   MyResults: undefined;
   ResultsReview: ReviewScope;
   WeighIn: { gymId?: string } | undefined;
+  WeighInDetail: { weighInId: string };
   ReviewQueue: ReviewScope;
   ReviewWeighIn: { weighInId: string };
   Gyms: undefined;

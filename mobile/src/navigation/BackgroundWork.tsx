@@ -1,3 +1,4 @@
+import { useLeftoverPhotoRemoval } from '@/features/weighIn/hooks';
 import { useRaceUpkeep } from '@/services/races/useRaceUpkeep';
 import { usePush } from '@/services/push/usePush';
 
@@ -5,5 +6,6 @@ import { usePush } from '@/services/push/usePush';
 export function BackgroundWork() {
   useRaceUpkeep();
   usePush();
+  useLeftoverPhotoRemoval();
   return null;
 }

@@ -8,7 +8,7 @@ import { Field } from '@/components/ui/Field';
 import { Stack } from '@/components/ui/Stack';
 import { TextField } from '@/components/ui/TextField';
 import { i18n } from '@/lib/i18n';
-import type { useEventForm } from './useEventForm';
+import type { EventChoice, useEventForm } from './useEventForm';
 
 const eventsOn = (machine: Machine) => [
   ...STANDARD_EVENTS.filter((event) => event.machine === machine).map((event) => ({
@@ -33,7 +33,7 @@ export function EventPicker({ form }: { form: ReturnType<typeof useEventForm> })
   const chosen = events.find(
     ({ value }) => value.eventKind === eventKind && value.standard === standard,
   );
-  const choose = (change: Partial<ReturnType<typeof form.getValues>> | undefined) =>
+  const choose = (change: Partial<EventChoice> | undefined) =>
     form.reset({ ...form.getValues(), ...change }, { keepDefaultValues: true });
   const { min, max } = eventValueRange({ machine, eventKind });
 

@@ -24,7 +24,7 @@ export function WeighInNotice({ ladder, until }: Props) {
   const isWaiting = scopes.some((other) => other.isWaiting && countsOn(ladder, other));
   const need = weighInNeedOf({ validUntil: scope.validUntil, isWaiting }, new Date(), until);
   if (!need) return null;
-  const time = scope.validUntil && momentText(scope.validUntil);
+  const time = scope.validUntil ? momentText(scope.validUntil) : '';
   return (
     <Notice
       tone="warning"

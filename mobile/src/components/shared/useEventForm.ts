@@ -22,6 +22,8 @@ const formSchema = z
   })
   .pipe(raceEventSchema);
 
+export type EventChoice = z.input<typeof formSchema>;
+
 /** The form behind an `EventPicker`. Its `handleSubmit` gives a valid event. */
 export const useEventForm = () =>
   useForm({

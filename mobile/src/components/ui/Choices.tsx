@@ -21,11 +21,11 @@ export function Choices<Value>(props: ChoiceProps<Value> & { scrolls?: boolean }
       aria-label={props.label}
       style={[styles.row, props.scrolls ? styles.inset : styles.wrapping]}
     >
-      {props.options.map((option) => {
+      {props.options.map((option, index) => {
         const isChosen = option.value === props.value;
         return (
           <Touchable
-            key={option.label}
+            key={index}
             role="radio"
             aria-checked={isChosen}
             onPress={() => {

@@ -1,4 +1,5 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
+import { jpegUriOf } from '@/lib/weighInText';
 import type { Schemas } from '@/types/api';
 import { answerOf, api } from '../api/client';
 import { keptOnDisk } from './queryClient';
@@ -30,3 +31,17 @@ export function useVerifiedWeightKg(ladder: WeighedLadder | null) {
   const newest = data?.find((weighIn) => weighIn.state === 'approved' && countsOn(ladder, weighIn));
   return newest?.weightKg ?? null;
 }
+
+/** Spread into a read that the server logs as an opening: only the user may repeat it. */
+export const readOnce = { staleTime: 'static' } as const;
+
+/** Given as a data URI, which no image loader writes to its disk cache. */
+export const useWeighInPhoto = (id: string) =>
+  useQuery({
+    ...readOnce,
+    queryKey: ['weighInPhoto', id],
+    async queryFn() {
+      const call = api.GET('/api/weigh-ins/{id}/photo', { params: { path: { id } } });
+      return jpegUriOf((await answerOf(call)).jpegBase64);
+    },
+  });
