@@ -43,6 +43,15 @@ const column = (max: number, minDelta = -Infinity) =>
     })
     .meta({ type: 'array', items: { type: 'integer' }, maxItems: MAX_SAMPLES });
 
+// The length first, for the same reason.
+const variants = <Item extends z.ZodType>(item: Item) =>
+  z
+    .custom<z.input<Item>[]>((list) => !Array.isArray(list) || list.length <= MAX_VARIANTS, {
+      error: `A piece has at most ${MAX_VARIANTS} programs and machine types.`,
+    })
+    .pipe(z.array(item))
+    .meta(z.toJSONSchema(z.array(item).max(MAX_VARIANTS), { target: 'openapi-3.0' }));
+
 const columnsSchema = z
   .object({
     elapsedCs: column(THREE_BYTES, 1),
@@ -70,8 +79,8 @@ export const packedPieceSchema = z
     version: z.literal(1),
     serial: monitorText,
     firmware: monitorText,
-    machineTypes: z.array(upTo(ONE_BYTE)).max(MAX_VARIANTS),
-    programs: z.array(programSchema).max(MAX_VARIANTS),
+    machineTypes: variants(upTo(ONE_BYTE)),
+    programs: variants(programSchema),
     samples: columnsSchema,
     summary: z
       .object({

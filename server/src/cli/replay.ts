@@ -3,7 +3,7 @@ import { resolve } from 'node:path';
 import { pieceOfRecording } from '@erg/core/monitor/recorder';
 import { parseRecording } from '@erg/core/monitor/recording';
 import { gapsOf, splitsOf } from '@erg/core/race/analysis';
-import { MACHINES, raceEventSchema, type RaceEvent } from '@erg/core/race/event';
+import { MACHINES, type Machine, type RaceEvent } from '@erg/core/race/event';
 import { formatEvent, formatMetres, formatPace, formatTime } from '@erg/core/race/format';
 import { judgePiece } from '@erg/core/race/judge';
 import type { Piece } from '@erg/core/race/piece';
@@ -17,7 +17,7 @@ const BOUNDS = { atMost: 'at most', atLeast: 'at least', exactly: 'exactly' };
 type Goal = Omit<RaceEvent, 'machine'>;
 
 function parseGoal(text: string): Goal {
-  const [, figure, unit] = /^(\d+)\s*(m|s|min)$/.exec(text.trim().toLowerCase()) ?? [];
+  const [, figure, unit] = /^([1-9]\d{0,5})\s*(m|s|min)$/.exec(text.trim().toLowerCase()) ?? [];
   if (!unit) throw new InvalidArgumentError('Give metres or a time: 2000m, 1800s or 30min.');
   return {
     eventKind: unit === 'm' ? 'distance' : 'time',
@@ -86,9 +86,8 @@ export const replayCommand: Command = new Command('replay')
   )
   .requiredOption('--event <event>', 'such as 2000m, 1800s or 30min', parseGoal)
   .option('--json', 'print one JSON object')
-  .action(async (file: string, options: { machine: string; event: Goal; json?: true }) => {
-    const { data: event, error } = raceEventSchema.safeParse({ ...options, ...options.event });
-    if (error) return replayCommand.error(`error: --event: ${error.issues[0]?.message}`);
+  .action(async (file: string, options: { machine: Machine; event: Goal; json?: true }) => {
+    const event = { machine: options.machine, ...options.event };
     const piece = await readPiece(file).catch((failure: Error) =>
       replayCommand.error(`error: ${file}: ${failure.message}`, { exitCode: UNREADABLE }),
     );
