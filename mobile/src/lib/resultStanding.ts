@@ -3,6 +3,7 @@ import type { RaceEvent } from '@erg/core/race/event';
 import { formatMetres, formatScore, formatTime } from '@erg/core/race/format';
 import type { Check, Figures } from '@erg/core/race/verdict';
 import type { Schemas } from '@/types/api';
+import type { StoredRace } from './storedRace';
 
 /** Where a piece stands. `passed` is this device's word, and `counted` the server's. */
 export type Standing = ResultRejection | 'counted' | 'passed' | 'weighInNeeded' | 'incomplete';
@@ -25,18 +26,28 @@ interface Checked {
   checks: readonly Pick<Check, 'id' | 'passed'>[];
 }
 
-export function standingByChecks({ checks }: Checked): Standing {
+interface Answered extends Checked {
+  invalidReason: ResultRejection | null;
+}
+
+function standingByChecks({ checks }: Checked): Standing {
   const failed = checks.filter((check) => !check.passed).map((check) => check.id);
   if (failed.includes('finished')) return 'incomplete';
   return failed.length > 0 ? 'failedChecks' : 'passed';
 }
 
-export function standingOnServer(
-  result: Checked & Pick<Schemas['OwnResult'], 'invalidReason' | 'score'>,
-): Standing {
-  if (result.invalidReason === 'failedChecks') return standingByChecks(result);
-  return result.invalidReason ?? (result.score === null ? 'weighInNeeded' : 'counted');
+function standingByAnswer(answer: Answered, isScored: boolean): Standing {
+  if (answer.invalidReason === 'failedChecks') return standingByChecks(answer);
+  return answer.invalidReason ?? (isScored ? 'counted' : 'weighInNeeded');
 }
+
+export const standingOnServer = (result: Answered & { score: number | null }) =>
+  standingByAnswer(result, result.score !== null);
+
+export const standingOnDevice = ({ upload, verdict }: StoredRace) =>
+  upload.status === 'uploaded'
+    ? standingByAnswer(upload.answer, upload.answer.isScored)
+    : standingByChecks(verdict);
 
 /**
  * The one figure that sums a piece up: its W/kg, or else what the event measures. An unfinished

@@ -19,6 +19,7 @@ const light = {
   danger: '#B82318',
   dangerWash: 'rgba(255,59,48,0.09)',
   dangerFill: '#C4281C',
+  gapBand: 'rgba(217,119,6,0.4)',
   live: '#22A06B',
   toast: '#232323',
   scrim: 'rgba(0,0,0,0.45)',

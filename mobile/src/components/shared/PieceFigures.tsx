@@ -1,10 +1,11 @@
 import type { Machine } from '@erg/core/race/event';
-import { formatTime, paceUnitOf } from '@erg/core/race/format';
+import { formatTime } from '@erg/core/race/format';
 import { averagePaceSec } from '@erg/core/race/power';
 import type { Figures } from '@erg/core/race/verdict';
 import { useTranslation } from 'react-i18next';
 import { FigureStrip } from '@/components/ui/FigureStrip';
 import { Stack } from '@/components/ui/Stack';
+import { paceLabel } from '@/lib/labels';
 
 export function PieceFigures({ figures, machine }: { figures: Figures; machine: Machine }) {
   const { t } = useTranslation();
@@ -16,7 +17,7 @@ export function PieceFigures({ figures, machine }: { figures: Figures; machine: 
         figures={[
           { label: t('diagnostics.figure.time'), value: formatTime(elapsedSec) },
           { label: t('diagnostics.figure.metres'), value: String(distanceM) },
-          { label: paceUnitOf(machine), value: paceSec === null ? null : formatTime(paceSec) },
+          { label: paceLabel(machine), value: paceSec === null ? null : formatTime(paceSec) },
         ]}
       />
       <FigureStrip
