@@ -66,12 +66,12 @@ export default defineConfig(
     rules: { '@typescript-eslint/switch-exhaustiveness-check': 'error' },
   },
   {
-    plugins: { import: importPlugin },
+    plugins: { layers: importPlugin },
     settings: {
       'import/resolver': { typescript: { project: `${root}/mobile/tsconfig.json` } },
     },
     rules: {
-      'import/no-restricted-paths': ['error', { basePath: root, zones }],
+      'layers/no-restricted-paths': ['error', { basePath: root, zones }],
       'no-empty': 'error',
       eqeqeq: 'error',
     },
@@ -95,7 +95,7 @@ export default defineConfig(
     rules: { 'react-native/no-color-literals': 'error', 'react/jsx-no-literals': 'error' },
   },
   {
-    files: ['mobile/*.js', 'mobile/test/**'],
+    files: ['mobile/*.js', 'mobile/test/**', 'mobile/src/lib/crashReports.ts'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
 );

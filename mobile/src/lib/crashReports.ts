@@ -11,9 +11,9 @@ function withoutMessage(error: unknown) {
 }
 
 /** Loaded lazily: a build without the operator's Firebase files has no native side to call. */
-async function load() {
+function load() {
   if (Constants.expoConfig?.extra?.hasFirebase !== true) return null;
-  const library = await import('@react-native-firebase/crashlytics');
+  const library = require('@react-native-firebase/crashlytics') as typeof Crashlytics;
   const crashlytics = library.getCrashlytics();
   // Starting it put its own handler on uncaught errors, and that one would send the message.
   const report = ErrorUtils.getGlobalHandler();
@@ -21,22 +21,18 @@ async function load() {
   return { library, crashlytics };
 }
 
-let loading: ReturnType<typeof load> | undefined;
-
-async function withCrashlytics(
-  call: (library: typeof Crashlytics, crashlytics: Crashlytics.Crashlytics) => unknown,
-) {
-  const loaded = await (loading ??= load());
-  if (loaded) await call(loaded.library, loaded.crashlytics);
-}
+let loaded: ReturnType<typeof load> | undefined;
+const started = () => (loaded ??= load());
 
 export const crashReports = {
   /** The user id is the only thing a report says about the person. */
-  identify: (userId: string) =>
-    withCrashlytics(({ setUserId }, crashlytics) => setUserId(crashlytics, userId)),
+  identify(userId: string) {
+    const firebase = started();
+    void firebase?.library.setUserId(firebase.crashlytics, userId);
+  },
 
-  record: (error: unknown) =>
-    withCrashlytics(({ recordError }, crashlytics) =>
-      recordError(crashlytics, withoutMessage(error)),
-    ),
+  record(error: unknown) {
+    const firebase = started();
+    firebase?.library.recordError(firebase.crashlytics, withoutMessage(error));
+  },
 };

@@ -2,6 +2,6 @@ import type { crashReports as onPhone } from './crashReports';
 
 /** Crashlytics has no browser SDK, so the browser app reports nothing. */
 export const crashReports: typeof onPhone = {
-  identify: () => Promise.resolve(),
-  record: () => Promise.resolve(),
+  identify: () => undefined,
+  record: () => undefined,
 };

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { Platform } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { ChallengesScreen } from '@/features/challenges/screens/ChallengesScreen';
 import { LaddersScreen } from '@/features/ladders/screens/LaddersScreen';
@@ -21,6 +22,7 @@ export const Tabs = createBottomTabNavigator({
   screenOptions: ({ theme }) => ({
     headerShown: false,
     tabBarInactiveTintColor: theme.colors.text,
+    tabBarStyle: Platform.select({ web: { height: 58 } }),
     tabBarLabelStyle: { fontFamily: fonts.medium, fontSize: 11, flexShrink: 0 },
   }),
   screens: {

@@ -2,5 +2,5 @@ import { crashReports } from '@/lib/crashReports';
 import { currentAccountId, useSession } from '@/store/session';
 
 export function reportCrashesOfThisUser() {
-  useSession.subscribe(() => void crashReports.identify(currentAccountId() ?? ''));
+  useSession.subscribe(() => crashReports.identify(currentAccountId() ?? ''));
 }

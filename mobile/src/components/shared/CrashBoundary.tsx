@@ -22,7 +22,7 @@ function Crashed() {
 
 export function CrashBoundary({ children }: { children: ReactNode }) {
   return (
-    <ErrorBoundary FallbackComponent={Crashed} onError={(error) => void crashReports.record(error)}>
+    <ErrorBoundary FallbackComponent={Crashed} onError={(error) => crashReports.record(error)}>
       {children}
     </ErrorBoundary>
   );

@@ -1,12 +1,14 @@
+import type { AgeGroup } from '@erg/core/ladder/ageGroup';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
 import { Text } from '@/components/ui/Text';
 import { dotted } from '@/lib/labels';
 import { hues, radius, space, themedSheet } from '@/lib/theme';
-import type { Schemas } from '@/types/api';
 
-export interface RankLineProps extends Pick<Schemas['RankedEntry'], 'name' | 'ageGroup'> {
+interface RankLineProps {
+  name: string;
+  ageGroup: AgeGroup | null;
   rank: number | null;
   /** Already formatted. */
   score: string | null;
@@ -35,7 +37,7 @@ export function RankLine({ rank, name, ageGroup, score, isMe = false, remark }: 
           {name}
         </Text>
         <Text preset="note" tone="secondary">
-          {t(`common.ageGroup.${ageGroup}`)}
+          {t(ageGroup ? `common.ageGroup.${ageGroup}` : 'common.missing')}
           {aside && (
             <Text preset="label" tone="accent">
               {` · ${aside}`}

@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { useSession } from '@/store/session';
+import { currentAccountId, useSession } from '@/store/session';
 import { answerOf, api, fetchWithToken } from '../api/client';
 import { clearReads, restoreReads } from '../queries/diskCache';
 import { meQuery } from '../queries/me';
@@ -35,15 +35,18 @@ export async function resumeSession() {
   useSession.subscribe((session) => {
     if (session.status === 'signedOut') void clearReads();
   });
-  try {
-    const tokens = await finishSignInVisit();
-    if (tokens) return await beginSession(tokens);
-    const credentials = await loadCredentials();
-    if (!credentials) return useSession.setState({ status: 'signedOut', cause: 'none' }, true);
+  const [visit] = await Promise.allSettled([
+    finishSignInVisit().then((tokens) => tokens && beginSession(tokens)),
+  ]);
+  if (currentAccountId()) return;
+  // A keychain restored from another phone cannot be read; signing in again replaces it.
+  const credentials = await loadCredentials().catch(() => null);
+  if (credentials) {
     await restoreReads(credentials.accountId);
     open(credentials);
-  } catch {
-    useSession.setState({ status: 'signedOut', cause: 'signInFailed' }, true);
+  } else {
+    const cause = visit.status === 'rejected' ? 'signInFailed' : 'none';
+    useSession.setState({ status: 'signedOut', cause }, true);
   }
 }
 

@@ -1,6 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { persistQueryClient, type PersistedClient } from '@tanstack/react-query-persist-client';
+import {
+  persistQueryClient,
+  persistQueryClientSave,
+  type PersistedClient,
+  type PersistQueryClientOptions,
+} from '@tanstack/react-query-persist-client';
 import { z } from 'zod';
 import { CACHE_LIFE_MS, queryClient } from './queryClient';
 
@@ -49,7 +54,7 @@ let stopSaving: (() => void) | undefined;
 export async function restoreReads(accountId: string) {
   stopSaving?.();
   let isOpen = true;
-  const [unsubscribe, restored] = persistQueryClient({
+  const options: PersistQueryClientOptions = {
     queryClient,
     buster: `${CACHE_VERSION}:${accountId}`,
     maxAge: CACHE_LIFE_MS,
@@ -71,13 +76,16 @@ export async function restoreReads(accountId: string) {
           reads.filter((read) => !isTooOld(read)),
         ),
     }),
-  });
+  };
+  const [unsubscribe, restored] = persistQueryClient(options);
   stopSaving = () => {
     isOpen = false;
     unsubscribe();
   };
   // An unreadable cache is discarded by the library, and the app starts without it.
   await Promise.allSettled([restored]);
+  // Takes the copies that were too old to restore off the disk as well.
+  void persistQueryClientSave(options);
 }
 
 export async function clearReads() {
