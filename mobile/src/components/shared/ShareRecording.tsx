@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { shareFile } from '@/lib/shareFile';
 import { toast } from '@/lib/toast';
-import { exportRecording } from '@/services/races/recording';
+import { exportRecording } from '@/services/races/library';
 
 /** Hands over what passed between the app and the monitor, in the form that `replay` reads. */
 export function ShareRecording({ race }: { race: { id: string; accountId: string } }) {
