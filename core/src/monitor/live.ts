@@ -62,7 +62,7 @@ export function panelOf(recorder: Recorder, event: RaceEvent, secondsLeft: numbe
   const failed = [
     checkSerial({ serial }),
     checkWorkout({ machineTypes, programs }, event),
-    checkGap(clock),
+    checkGap({ longestStepCs: log.longestSettledStepCs }),
     checkDropped({ droppedPct: lowestDroppedPct(clock, live, event) }),
   ].find((check) => !check.passed);
   return {

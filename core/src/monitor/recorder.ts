@@ -20,7 +20,8 @@ import { SampleLog } from './sampleLog';
 export const SUMMARY_WAIT_MS = 5000;
 /** Fewer zeroed frames than this in a piece may just have been overtaken by later ones. */
 const ZEROS_FOR_A_RESET = 3;
-const SAME_DISTANCE_DM = 20;
+/** A summary rounds the time to 0.1 s and cuts the distance to whole metres. */
+const SUMMARY_ROUNDING = { sec: 0.05, dm: 9 };
 
 /**
  * - `unzeroed`: the counters may still be those of an earlier piece.
@@ -182,8 +183,8 @@ export class Recorder {
     if (!status) return undefined;
     return this.summaries.find(
       ({ summary }) =>
-        secondsApart(summary, status) <= LIMITS.timeMismatchSec &&
-        Math.abs(summary.distanceDm - status.distanceDm) <= SAME_DISTANCE_DM,
+        secondsApart(summary, status) <= SUMMARY_ROUNDING.sec &&
+        Math.abs(summary.distanceDm - status.distanceDm) <= SUMMARY_ROUNDING.dm,
     );
   }
 

@@ -36,6 +36,8 @@ export class SampleLog {
   readonly steps = new StepTally();
   readonly programs: Program[] = [];
   readonly machineTypes = new Set<number>();
+  /** Leaves out the newest steps, which an overtaken frame may yet divide. */
+  longestSettledStepCs = 0;
   private readonly statuses: Status[] = [];
   private readonly efforts: Effort[] = [];
 
@@ -72,6 +74,10 @@ export class SampleLog {
       this.steps.add(next.elapsedCs - status.elapsedCs);
     }
     this.statuses.splice(index, 0, status);
+
+    const clockAt = (back: number) => this.statuses.at(-back)?.elapsedCs ?? 0;
+    const settledCs = clockAt(MAX_STRAY_FRAMES) - clockAt(MAX_STRAY_FRAMES + 1);
+    this.longestSettledStepCs = Math.max(this.longestSettledStepCs, settledCs);
   }
 
   addEffort(effort: Effort) {

@@ -109,6 +109,7 @@ describe('the recorder', () => {
     ],
     ['a zero that the first frames overtook', [status(6000, {})]],
     ["an earlier piece's summary during this one", [summary(20_000, 2700, 1000)]],
+    ['the summary of an earlier piece with nearly the same time', [summary(20_000, 2520, 1000)]],
     ["an earlier piece's summary just after the finish", [summary(FINISH_AT + 200, 2700, 1000)]],
     [
       'a whole second piece',

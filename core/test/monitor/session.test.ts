@@ -243,6 +243,32 @@ describe('the piece', () => {
     expect(race.states.filter((state) => 'live' in state && state.cannotPass)).toEqual([]);
   });
 
+  test('gives no warning when the frame that ends a 10 s gap is overtaken', async () => {
+    let release = () => {};
+    const race = beginRace({
+      event: metres(2000),
+      gaps: [{ atSec: 60, forSec: 10 }],
+      periodMs: 200,
+      tamper: withNotifications((char, bytes, deliver) => {
+        const elapsedCs = char === CHAR.status ? statusFrame.decode(bytes)?.elapsedCs : null;
+        if (elapsedCs === 7000) release = () => deliver(bytes);
+        else deliver(bytes);
+        if (elapsedCs && elapsedCs > 7000 && elapsedCs < 7030) release();
+      }),
+    });
+    expect((await race.verdict()).status).toBe('valid');
+    expect(race.states.filter((state) => 'live' in state && state.cannotPass)).toEqual([]);
+  });
+
+  test('warns of a gap that was too long while the app was in the background', async () => {
+    const race = beginRace({ event: metres(2000), gaps: [{ atSec: 5, forSec: 12 }] });
+    await race.reach('racing');
+    race.session.setForeground(false);
+    await race.clock.advance(20_000);
+    expect(race.state('racing').cannotPass).toBe('gapTooLong');
+    expect(causesOf(await race.verdict())).toEqual(['gapTooLong']);
+  });
+
   test('finishes on state 12 when every state 10 frame was lost', async () => {
     const race = beginRace({
       elapsedSec: 100,

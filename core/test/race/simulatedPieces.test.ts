@@ -98,12 +98,12 @@ const tampered =
     return { ...piece, ...fault(piece) };
   };
 
-const reporting = (piece: Piece, timeFactor: number, distanceFactor: number) => {
+const reporting = (piece: Piece, timeScale: number, distanceScale: number) => {
   const { elapsedCs, distanceDm } = lastSampleOf(piece);
   return {
     summary: {
-      elapsedCs: elapsedCs * timeFactor,
-      distanceDm: distanceDm * distanceFactor,
+      elapsedCs: elapsedCs * timeScale,
+      distanceDm: distanceDm * distanceScale,
       avgRate: 30,
     },
   };

@@ -45,7 +45,7 @@ export function interpret(contents: readonly number[], machine: Machine) {
   const echo = settings.length === 0 ? [] : [{ id: CONFIGURE, data: settings.map(({ id }) => id) }];
   return {
     request: requestIn(settings, machine),
-    replyOf(isAccepted: boolean, frameNumber: number) {
+    replyOf: (isAccepted: boolean, frameNumber: number) => {
       const toggle = frameNumber % 2 === 0 ? TOGGLE : 0;
       return encodeFrame(
         isAccepted ? [toggle | READY, ...encodeCommands(echo)] : [toggle | REJECTED],
