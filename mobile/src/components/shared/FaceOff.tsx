@@ -12,7 +12,8 @@ import type { Schemas } from '@/types/api';
 
 export interface Contender {
   name: string;
-  rank: number;
+  /** Already worded, as in "Rank 5". */
+  place: string;
   /** Already formatted. */
   score: string | null;
   /** Under the score, or in its place. */
@@ -27,7 +28,7 @@ interface Props extends Record<Side, Contender> {
 
 function Corner({ side, ...props }: Props & { side: Side }) {
   const { t } = useTranslation();
-  const { name, rank, score, remark } = props[side];
+  const { name, place, score, remark } = props[side];
   const isMe = side === props.mySide;
   return (
     <View role="group" accessible style={styles.corner}>
@@ -37,12 +38,14 @@ function Corner({ side, ...props }: Props & { side: Side }) {
           {name}
         </Text>
         <Text preset="note" tone="secondary" centered>
-          {dotted(isMe && t('common.you'), t('ladders.standings.rank', { rank }))}
+          {dotted(isMe && t('common.you'), place)}
         </Text>
       </View>
-      <Text preset="figure" tone={score ? 'text' : 'secondary'} centered>
-        {score ?? t('common.missing')}
-      </Text>
+      {(props.challenger.score ?? props.target.score) && (
+        <Text preset="figure" tone={score ? 'text' : 'secondary'} centered>
+          {score ?? t('common.missing')}
+        </Text>
+      )}
       <View style={styles.remark}>
         {side === props.winner ? (
           <Tag label={t('challenges.winner')} />

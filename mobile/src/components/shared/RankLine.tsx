@@ -1,6 +1,6 @@
 import type { AgeGroup } from '@erg/core/ladder/ageGroup';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
 import { Text } from '@/components/ui/Text';
 import { dotted } from '@/lib/labels';
@@ -17,21 +17,27 @@ interface RankLineProps {
   remark?: string;
 }
 
+// The widest digit, so that ranks of one length take the same room.
+const DIGIT_WIDTH = 10.5;
+const ROOM_FOR_AVATAR = 360;
+
 /** One line of a leaderboard, as every viewer sees it. */
 export function RankLine({ rank, name, ageGroup, score, isMe = false, remark }: RankLineProps) {
   const { t } = useTranslation();
   const styles = useSheet();
+  const { width, fontScale } = useWindowDimensions();
+  const minWidth = Math.max(28, String(rank ?? '').length * DIGIT_WIDTH * fontScale);
   const tone = isMe ? 'accent' : 'text';
   const medal = rank === null ? undefined : hues.medals[rank - 1];
   const aside = dotted(isMe && t('common.you'), remark);
   return (
     <View style={[styles.line, isMe && styles.mine]}>
-      <View style={[styles.rank, { backgroundColor: medal }]}>
+      <View style={[styles.rank, { minWidth, backgroundColor: medal }]}>
         <Text preset="strong" tone={tone} style={medal && styles.onMedal}>
           {rank ?? t('common.missing')}
         </Text>
       </View>
-      <Avatar name={name} isMe={isMe} />
+      {width / fontScale >= ROOM_FOR_AVATAR && <Avatar name={name} isMe={isMe} />}
       <View style={styles.words}>
         <Text preset="strong" tone={tone} numberOfLines={2}>
           {name}
@@ -63,7 +69,6 @@ const useSheet = themedSheet((palette) => ({
   },
   mine: { backgroundColor: palette.accentWash },
   rank: {
-    minWidth: 28,
     minHeight: 28,
     borderRadius: radius.capsule,
     alignItems: 'center',

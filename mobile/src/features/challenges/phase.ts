@@ -34,10 +34,11 @@ export function fortuneOf({ state, winner, mySide }: Challenge) {
 }
 
 /** Why a closed challenge went as it did. */
-export function causeOf({ state, winner, timeline }: Challenge) {
+export function causeOf({ state, winner, mySide, timeline }: Challenge) {
   if (state === 'declined' || state === 'expired' || state === 'disputed' || state === 'void') {
     return state;
   }
   if (timeline.some(({ step }) => step === 'forfeited')) return 'forfeited';
-  return winner === 'challenger' ? 'climbed' : 'held';
+  if (winner !== 'challenger') return 'held';
+  return mySide === 'challenger' ? 'climbed' : 'overtaken';
 }

@@ -19,11 +19,10 @@ export function pageStartFor(rank: number) {
   return Math.max(0, Math.round(rank / step) - 1) * step;
 }
 
-/** Ranks can shift between two pages, which then both hold the same athlete. */
 function joined({ pages }: InfiniteData<Page>) {
   const [first] = pages;
-  const byEntry = new Map(pages.flatMap(({ rows }) => rows.map((row) => [row.entryId, row])));
-  return first && { ladder: first.ladder, inReach: first.inReach, rows: [...byEntry.values()] };
+  const rows = pages.flatMap((page) => page.rows);
+  return first && { ladder: first.ladder, inReach: first.inReach, rows };
 }
 
 /**
@@ -39,9 +38,10 @@ export function useRankWindow(
   const copyKey = ['openingPage', ladderId, filter, afterRank === 0 ? 'top' : 'ownRow'];
   const copy = queryClient.getQueryState<Page>(copyKey);
   const opening: RankCursor = { afterRank };
-  return useInfiniteQuery({
+  const queryKey = ['standings', ladderId, filter, afterRank, visit];
+  const query = useInfiniteQuery({
     ...useWhileShown(),
-    queryKey: ['standings', ladderId, filter, afterRank, visit],
+    queryKey,
     async queryFn({ client, pageParam, signal }) {
       const page = await fetchStandings(ladderId, { ...filter, ...pageParam, limit: PAGE_ROWS });
       const isOpening = 'afterRank' in pageParam && pageParam.afterRank === afterRank;
@@ -53,9 +53,23 @@ export function useRankWindow(
     initialDataUpdatedAt: copy?.dataUpdatedAt,
     getPreviousPageParam: ({ previous }) => (previous === null ? null : { beforeRank: previous }),
     getNextPageParam: ({ next }) => (next === null ? null : { afterRank: next }),
-    maxPages: WINDOW_PAGES,
     select: joined,
   });
+
+  const isSliding = query.isFetchingPreviousPage || query.isFetchingNextPage;
+
+  // Not `maxPages`, which swaps pages in one step: FlashList loses its place unless the length changes.
+  function slide(way: 'up' | 'down') {
+    if (isSliding || !(way === 'up' ? query.hasPreviousPage : query.hasNextPage)) return;
+    const held = queryClient.getQueryData<InfiniteData<Page>>(queryKey);
+    if (held && held.pages.length >= WINDOW_PAGES) {
+      const near = <Item>(items: Item[]) => (way === 'up' ? items.slice(0, -1) : items.slice(1));
+      const kept = { pages: near(held.pages), pageParams: near(held.pageParams) };
+      queryClient.setQueryData(queryKey, kept, { updatedAt: query.dataUpdatedAt });
+    }
+    void (way === 'up' ? query.fetchPreviousPage() : query.fetchNextPage());
+  }
+  return { query, slide, isSliding };
 }
 
 export type RankWindow = ReturnType<typeof useRankWindow>;

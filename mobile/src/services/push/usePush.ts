@@ -1,13 +1,14 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
+import { useStore } from 'zustand';
 import { i18n } from '@/lib/i18n';
 import { eventTitle } from '@/lib/labels';
 import { toast } from '@/lib/toast';
 import { useNavigator } from '@/lib/useNavigator';
+import { isOver, runningRace } from '@/store/runningRace';
 import { useAccountId, useIsDemo } from '@/store/session';
 import { challengeListQuery } from '../queries/challenges';
 import { refreshReads } from '../queries/queryClient';
-import { useRunningRace } from '../races/hooks';
 import { createPollingPush } from './pollingPush';
 import type { PushMessage } from './pushService';
 
@@ -34,7 +35,7 @@ export function usePush() {
   const navigator = useNavigator();
   const accountId = useAccountId();
   const sendsTests = useIsDemo();
-  const isRacing = useRunningRace() !== null;
+  const isRacing = useStore(runningRace, ({ race }) => race !== null && !isOver(race.state));
   const push = useMemo(() => createPollingPush({ sendsTests }), [sendsTests]);
 
   useEffect(() => (accountId ? push.register(accountId) : undefined), [push, accountId]);

@@ -48,6 +48,9 @@ const withReads = (client: PersistedClient, pick: (reads: StoredRead[]) => Store
   clientState: { mutations: [], queries: pick(client.clientState.queries) },
 });
 
+/** A challenge lists the athlete's own pieces, whose watts ÷ W/kg is their weight. */
+const withoutAttempts = (key: string, value: unknown) => (key === 'myResults' ? [] : value);
+
 let stopSaving: (() => void) | undefined;
 
 /** Brings back this account's copies, and keeps saving them until `clearReads`. */
@@ -70,7 +73,7 @@ export async function restoreReads(accountId: string) {
         // Saves are throttled, so one can come after sign-out.
         setItem: (key, value) => isOpen && AsyncStorage.setItem(key, value),
       },
-      serialize: (client) => JSON.stringify(withReads(client, newestThatFit)),
+      serialize: (client) => JSON.stringify(withReads(client, newestThatFit), withoutAttempts),
       deserialize: (text) =>
         withReads(JSON.parse(text) as PersistedClient, (reads) =>
           reads.filter((read) => !isTooOld(read)),

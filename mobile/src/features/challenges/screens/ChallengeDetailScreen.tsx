@@ -24,11 +24,12 @@ function Details({ challenge }: { challenge: Schemas['Challenge'] }) {
     const { name, rank, hasRaced, result } = challenge[side];
     const score = result?.score ?? null;
     const absence = t(isOpen(state) ? 'challenges.notRaced' : 'challenges.noPiece');
+    const progress = hasRaced ? t('challenges.raced') : absence;
     return {
       name,
-      rank,
+      place: t(isOpen(state) ? 'ladders.standings.rank' : 'challenges.formerRank', { rank }),
       score: score === null ? null : formatScore(score, ladder.scoreUnit),
-      remark: hasRaced ? t('challenges.raced') : absence,
+      remark: result ? undefined : progress,
     };
   };
   return (

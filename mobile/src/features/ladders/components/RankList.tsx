@@ -1,16 +1,16 @@
-import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { refreshReads } from '@/services/queries/queryClient';
+import type { Schemas } from '@/types/api';
 import type { RankWindow } from '../rankWindow';
 import { RankedRow } from './RankedRow';
 
-interface Props {
-  query: RankWindow;
-  standings: NonNullable<RankWindow['data']>;
+interface Props extends RankWindow {
+  standings: NonNullable<RankWindow['query']['data']>;
   opensAtOwnRow: boolean;
   empty: ReactElement;
 }
@@ -18,7 +18,7 @@ interface Props {
 // In screens: early enough that a page is there before a fling reaches it.
 const READ_AHEAD = 2;
 
-export function RankList({ query, standings, opensAtOwnRow, empty }: Props) {
+export function RankList({ query, slide, isSliding, standings, opensAtOwnRow, empty }: Props) {
   const { t } = useTranslation();
   const { ladder, rows, inReach } = standings;
   const [openEntryId, setOpenEntryId] = useState<string | null>(null);
@@ -31,24 +31,38 @@ export function RankList({ query, standings, opensAtOwnRow, empty }: Props) {
   }
   const firstShown = ownIndex - ladder.challengeReach;
 
-  const isPaging = query.isFetchingPreviousPage || query.isFetchingNextPage;
-  const readAbove = () => void (query.hasPreviousPage && !isPaging && query.fetchPreviousPage());
-  const readBelow = () => void (query.hasNextPage && !isPaging && query.fetchNextPage());
+  const list = useRef<FlashListRef<Schemas['RankedEntry']>>(null);
+  function open(entryId: string, index: number) {
+    setOpenEntryId(entryId);
+    // What opens under one of the last rows in view would otherwise be out of sight.
+    if (list.current && index >= list.current.computeVisibleIndices().endIndex - 1) {
+      requestAnimationFrame(() => {
+        void list.current?.scrollToIndex({ index, viewPosition: 0.75, animated: true });
+      });
+    }
+  }
+
+  const readAbove = () => slide('up');
+  const readBelow = () => slide('down');
   const more = (label: string, read: () => void) => (
-    <Button kind="plain" label={label} isBusy={isPaging} onPress={read} />
+    <Button kind="plain" label={label} isBusy={isSliding} onPress={read} />
   );
   return (
     <FlashList
       key={ownIndex}
+      ref={list}
       data={rows}
-      keyExtractor={({ entryId }) => entryId}
-      renderItem={({ item }) => (
+      // By rank, so that the list holds its place when athletes change theirs.
+      keyExtractor={({ rank }) => String(rank)}
+      renderItem={({ item, index }) => (
         <RankedRow
           ladder={ladder}
           row={item}
           reach={inReach.find(({ entryId }) => entryId === item.entryId)}
           isOpen={item.entryId === openEntryId}
-          onToggle={() => setOpenEntryId(item.entryId === openEntryId ? null : item.entryId)}
+          onToggle={() =>
+            item.entryId === openEntryId ? setOpenEntryId(null) : open(item.entryId, index)
+          }
         />
       )}
       initialScrollIndex={firstShown > 0 ? firstShown : undefined}

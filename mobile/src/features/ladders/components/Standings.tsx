@@ -39,8 +39,9 @@ export function Standings({ ladder, switcher }: Props) {
 
   const openingEntry = isFiltered || jump.awayFrom === ladder.myEntry?.id ? null : ladder.myEntry;
   const afterRank = pageStartFor(openingEntry?.rank ?? 1);
-  const visit = JSON.stringify([ladder.id, filter, afterRank, jump.count]);
-  const query = useRankWindow(ladder.id, filter, afterRank, jump.count);
+  const visit = JSON.stringify([ladder.id, filter, afterRank, jump.count, openingEntry?.isPlaced]);
+  const ranks = useRankWindow(ladder.id, filter, afterRank, jump.count);
+  const { query } = ranks;
   const empty = isFiltered ? (
     <Placard
       icon="funnel-outline"
@@ -69,7 +70,7 @@ export function Standings({ ladder, switcher }: Props) {
         {query.data ? (
           <RankList
             key={visit}
-            query={query}
+            {...ranks}
             standings={query.data}
             opensAtOwnRow={openingEntry !== null}
             empty={empty}

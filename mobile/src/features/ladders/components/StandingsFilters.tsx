@@ -16,7 +16,7 @@ export function StandingsFilters({ filter, onChange }: Props) {
     <View>
       <FilterChoices
         label={t('ladders.standings.ageFilter')}
-        anyLabel={t('ladders.standings.allAges')}
+        anyLabel={t('common.all')}
         values={AGE_GROUPS}
         labelOf={(group) => t(`common.ageGroup.${group}`)}
         value={filter.ageGroup}

@@ -42,7 +42,8 @@ function Proposal({ ladder, entryId }: { ladder: Schemas['Ladder']; entryId: str
 
   const obstacle = blockText(reach);
   const contender = (row: Schemas['RankedEntry']) => ({
-    ...row,
+    name: row.name,
+    place: t('ladders.standings.rank', { rank: row.rank }),
     score: scoreText(row.score, ladder),
     remark: t('ladders.create.best'),
   });

@@ -3,6 +3,7 @@ import { MACHINES } from '@erg/core/race/event';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Loaded } from '@/components/shared/Loaded';
+import { PendingUploads } from '@/components/shared/PendingUploads';
 import { Screen } from '@/components/ui/Screen';
 import { Stack } from '@/components/ui/Stack';
 import { FilterChoices } from '../components/FilterChoices';
@@ -17,6 +18,7 @@ export function LaddersScreen() {
   const filter = useFilters((filters) => filters.ladders);
   return (
     <Screen title={t('common.tabs.Ladders')} refresh={query.refetch}>
+      <PendingUploads />
       <Stack>
         <Shortcuts />
         <View>

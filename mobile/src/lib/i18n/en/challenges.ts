@@ -52,11 +52,13 @@ export const challenges = {
     declined: 'A declined challenge is a win for the challenger.',
     expired: 'It was not accepted within 48 hours, which is a win for the challenger.',
     forfeited: 'One side left the ladder, which forfeits the challenge.',
-    climbed: 'The challenger moves ahead of the target.',
+    climbed: 'The win puts you ahead of them on the ladder.',
+    overtaken: 'The win puts them ahead of you on the ladder.',
     held: 'The ranks stay as they were.',
     disputed: 'The result stands until a judge rules on the dispute.',
     void: 'It counts for neither side.',
   },
+  formerRank: 'Was rank {{rank}}',
   raced: 'Has raced',
   notRaced: 'Not raced yet',
   noPiece: 'No piece',
@@ -89,7 +91,7 @@ export const challenges = {
   due: { pending: 'Deadline to accept', accepted: 'Deadline to race' },
   dispute: {
     label: 'Dispute',
-    until: 'Something wrong? Either side can dispute the result until {{time}}.',
+    until: 'You can dispute this result until {{time}}.',
     title: 'Dispute this result',
     message:
       'A judge looks at both pieces. The result stands meanwhile, and it can be disputed only once.',
