@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
+import { rateCounts } from '../../src/db/schema/instance';
 import { listChallenges } from '../../src/features/challenges/endpoints';
 import { listDisputes, raiseDispute, ruleOnDispute } from '../../src/features/disputes/endpoints';
 import { joinGym } from '../../src/features/gyms/endpoints';
@@ -7,9 +8,12 @@ import { readStandings } from '../../src/features/ladders/endpoints';
 import { deleteAccount, readMe, redrawAliases } from '../../src/features/profile/endpoints';
 import { uploadResult } from '../../src/features/results/endpoints';
 import { approveWeighIn, issueDayCode } from '../../src/features/weighIns/endpoints';
+import { networkOf } from '../../src/http/addresses';
+import { forgetTries } from '../../src/http/rateLimit';
 import { byId, fieldOf, newReviewer, uploadOf } from '../support/competitors';
 import { serverWithFreshLadders } from '../support/freshLadders';
 import { sendWeighIn } from '../support/gyms';
+import { signInFlow } from '../support/signInFlow';
 import { buildWorld, OWNER } from './world';
 
 const server = await serverWithFreshLadders();
@@ -96,10 +100,25 @@ describe('deleting an account', () => {
     expect(await tablesHolding([id])).toEqual([]);
   });
 
-  it('works before Profile setup', async () => {
-    const account = await server.signUp();
-    await account.call(deleteAccount);
-    expect(await tablesHolding([account.email, account.authSubject])).toEqual([]);
+  it('works before Profile setup, and takes the password, links and counts of tries', async () => {
+    const flow = signInFlow(server.app);
+    const email = 'leaving@example.com';
+    await flow.signUp(email);
+    await server.db.delete(rateCounts);
+    const tokens = await flow.signIn(email);
+    await flow.submit('forgot', email);
+    await vi.waitFor(() => expect(server.mails.at(-1)?.to).toBe(email), { timeout: 30_000 });
+    const { accountId } = await flow.as(tokens).call(readMe);
+
+    await flow.as(tokens).call(deleteAccount);
+    expect(await tablesHolding([email, accountId])).toEqual([]);
+    for (const limit of ['formsByNetwork', 'tokensByNetwork'] as const) {
+      await forgetTries(server.db, limit, networkOf('127.0.0.1'));
+    }
+    expect(await server.db.$count(rateCounts)).toBe(0);
+    expect(await flow.isSignedIn(tokens)).toBe(false);
+    expect((await flow.refresh(tokens)).statusCode).toBe(400);
+    expect((await flow.submit('sign-in', email)).statusCode).toBe(400);
   });
 
   it('is not blocked by what others do with the person at that moment', async () => {

@@ -123,7 +123,10 @@ it("exports the athlete's own data, with samples and photos, and nothing of an o
     entries: [{ rank: 1, bestScore: 100 }],
     challenges: [{ id: duel.id, mySide: 'challenger', winner: 'challenger' }],
     results: [
-      { elapsedSec: 100, piece: { samples: { length: duel.challengerPiece.sampleCount } } },
+      {
+        elapsedSec: 100,
+        piece: { samples: { elapsedCs: { length: duel.challengerPiece.sampleCount } } },
+      },
     ],
     weighIns: [{ weightKg: 71.2, ...(await athlete.call(readWeighInPhoto, byId(weighIn))) }],
     notifications: [{ kind: 'challengeAccepted' }, { kind: 'challengeResolved' }],

@@ -14,7 +14,10 @@ const plain = (width: number, height: number, background = 'blue') =>
 const noisy = () =>
   sharp({
     create: {
-      ...{ width: 400, height: 300, channels: 3, background: 'grey' },
+      width: 400,
+      height: 300,
+      channels: 3,
+      background: 'grey',
       noise: { type: 'gaussian', mean: 128, sigma: 40 },
     },
   });

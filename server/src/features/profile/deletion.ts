@@ -1,5 +1,5 @@
 import { and, eq, inArray, isNull, or, sql } from 'drizzle-orm';
-import { deleteCredentials } from '../../auth/accounts';
+import { deleteCredentials, emailOf } from '../../auth/accounts';
 import type { Clock, Context } from '../../context';
 import type { Database } from '../../db/database';
 import { challenges, disputes } from '../../db/schema/challenges';
@@ -7,6 +7,7 @@ import { gyms } from '../../db/schema/gyms';
 import { ladderEntries, ladders } from '../../db/schema/ladders';
 import { raceResults } from '../../db/schema/results';
 import { users } from '../../db/schema/users';
+import { forgetTries } from '../../http/rateLimit';
 import { lockAthletes, lockGyms } from '../access/locks';
 import { isMemberOf } from '../access/membership';
 import { involves } from '../challenges/conditions';
@@ -56,12 +57,22 @@ async function releaseAthlete(tx: Database, clock: Clock, userId: string) {
   await scrubPassedEntries(tx, userId);
 }
 
+/** Their keys are hashes, but someone who knows the address could still look for it. */
+async function forgetRateCounts(tx: Database, authSubject: string) {
+  const email = await emailOf(tx, authSubject);
+  if (email === null) return;
+  await forgetTries(tx, 'writesByAccount', authSubject);
+  await forgetTries(tx, 'passwordsByEmail', email);
+  await forgetTries(tx, 'resetMailsByEmail', email);
+}
+
 export function eraseAccount({ db, clock }: Context, authSubject: string) {
   return db.transaction(async (tx) => {
     // One at a time: two people who reviewed each other's weigh-ins could otherwise deadlock.
     await tx.execute(sql`select pg_advisory_xact_lock(hashtext('account deletion'))`);
     const [user] = await lockAthletes(tx, eq(users.authSubject, authSubject));
     if (user) await releaseAthlete(tx, clock, user.id);
+    await forgetRateCounts(tx, authSubject);
     // The profile, and every row that it owns, goes by cascade.
     await deleteCredentials(tx, authSubject);
   });

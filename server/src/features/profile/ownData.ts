@@ -1,4 +1,3 @@
-import { unpackPiece } from '@erg/core/race/packedPiece';
 import { eq, getTableColumns } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
@@ -42,7 +41,14 @@ async function challengesOf(db: Database, userId: string) {
     const { id, ladderId, state, winner, createdAt, acceptedAt, resolvedAt } = challenge;
     const mySide = sideOf(challenge, userId);
     return {
-      ...{ id, ladderId, state, winner, createdAt, acceptedAt, resolvedAt, mySide },
+      id,
+      ladderId,
+      state,
+      winner,
+      createdAt,
+      acceptedAt,
+      resolvedAt,
+      mySide,
       myRank: challenge[`${mySide}Rank`],
       dispute: dispute && {
         ...dispute,
@@ -65,7 +71,7 @@ async function resultsOf(db: Database, userId: string) {
       ...ownResultOf(result, ladderSummaryOf(ladder, null)),
       receivedAt: result.receivedAt,
       weighInId: result.weighInId,
-      piece: unpackPiece(await expandPiece(piece)),
+      piece: await expandPiece(piece),
     })),
   );
 }
