@@ -1,28 +1,14 @@
-import { fileURLToPath } from 'node:url';
 import { expect, type Page } from '@playwright/test';
-import { build } from 'esbuild';
 import type { StandIn } from './bluetoothStandIn';
+import { addPageScript } from './pageScript';
 
 type Options = StandIn['options'];
 
 const STEP_SECONDS = 2;
 
-async function bundleStandIn() {
-  const { outputFiles } = await build({
-    entryPoints: [fileURLToPath(new URL('bluetoothStandIn.ts', import.meta.url))],
-    bundle: true,
-    write: false,
-  });
-  return outputFiles.map(({ text }) => text).join('');
-}
-
-let standInScript: Promise<string> | undefined;
-
 /** Gives the page a `navigator.bluetooth` with the simulated monitor behind it. */
-export async function addBluetooth(page: Page) {
-  standInScript ??= bundleStandIn();
-  await page.context().addInitScript(await standInScript);
-}
+export const addBluetooth = (page: Page) =>
+  addPageScript(page, new URL('bluetoothStandIn.ts', import.meta.url));
 
 /**
  * Pass to `openAs` or `openPhone`. The monitor and the app share a clock that runs as usual until

@@ -22,6 +22,8 @@ export interface StandIn {
   monitor: SimulatedMonitor | null;
   /** Whether the app has let go of the monitor, as it does when a race is over. */
   isReleased: boolean;
+  /** Hears each notification just before the app does. */
+  onNotify?: (char: Characteristic, bytes: Uint8Array) => void;
 }
 
 declare global {
@@ -65,6 +67,7 @@ class GattCharacteristic extends EventTarget {
   startNotifications = () =>
     this.link
       .subscribe(this.char, (bytes) => {
+        standIn.onNotify?.(this.char, bytes);
         this.hold(bytes);
         this.dispatchEvent(new Event('characteristicvaluechanged'));
       })

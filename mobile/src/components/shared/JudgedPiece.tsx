@@ -33,7 +33,7 @@ export function JudgedPiece({ result, ladder }: Props) {
       </Stack>
       <FlagsNotice flags={result.flags} />
       {figures && <PieceFigures figures={figures} machine={ladder.machine} />}
-      <CheckList checks={result.checks} />
+      {result.checks.some((check) => !check.passed) && <CheckList checks={result.checks} />}
       <Text preset="note" tone="secondary">
         {stream
           ? t('diagnostics.stream.summary', {

@@ -17,11 +17,11 @@ export function PieceFigures({ figures, machine }: { figures: Figures; machine: 
         figures={[
           { label: t('diagnostics.figure.time'), value: formatTime(elapsedSec) },
           { label: t('diagnostics.figure.metres'), value: String(distanceM) },
-          { label: paceLabel(machine), value: paceSec === null ? null : formatTime(paceSec) },
         ]}
       />
       <FigureStrip
         figures={[
+          { label: paceLabel(machine), value: paceSec === null ? null : formatTime(paceSec) },
           { label: t('diagnostics.figure.watts'), value: avgWatts.toFixed(1) },
           { label: t(`diagnostics.figure.rate.${machine}`), value: avgRate.toFixed(0) },
         ]}

@@ -10,6 +10,7 @@ import { leaveRace } from '@/services/races/runner';
 import { askFirst, useQuestion } from '@/store/question';
 import { runningRace } from '@/store/runningRace';
 import { useAccountId } from '@/store/session';
+import { askBeforeUnload } from './askBeforeUnload';
 
 /** All of the running race but what changes with each frame. */
 export function useRaceOutline() {
@@ -51,6 +52,8 @@ export function useRaceExit({ phase, resultId }: RaceOutline) {
     leaveRace();
     if (!isOver) navigator.dispatch(data.action);
   });
+
+  useEffect(() => (phase === 'racing' ? askBeforeUnload() : undefined), [phase]);
 
   useEffect(() => {
     if (!isOver) return;

@@ -43,7 +43,7 @@ export function readingsOf({ machine, eventKind, eventValue }: RaceEvent) {
     ),
     averageWatts: reading(i18n.t('race.live.averageWatts'), 7, (live) => whole(live.avgWatts)),
     projected: reading(i18n.t(`race.live.projected.${eventKind}`), 7, ({ projected }) =>
-      isByDistance ? tenths(projected) : whole(projected),
+      isByDistance && projected !== null ? formatClock(Math.round(projected)) : whole(projected),
     ),
   };
 }

@@ -10,7 +10,8 @@ import { limitText, measureText } from '../measureText';
 
 const MARK_SIZE = 20;
 
-function CheckRow({ check: { id, passed, cause, reading } }: { check: Check }) {
+function CheckRow({ check, serial }: { check: Check; serial?: string | null }) {
+  const { id, passed, cause, reading } = check;
   const { t } = useTranslation();
   return (
     <View accessible role="group" testID={`check-${id}`}>
@@ -19,7 +20,7 @@ function CheckRow({ check: { id, passed, cause, reading } }: { check: Check }) {
         subline={reading ? limitText(reading) : undefined}
         tone={passed ? 'text' : 'danger'}
         leading={<CheckMark passed={passed} size={MARK_SIZE} />}
-        trailing={reading && measureText(reading.measured, reading.unit)}
+        trailing={reading ? measureText(reading.measured, reading.unit) : id === 'serial' && serial}
       />
       {cause && (
         <Text preset="note" style={styles.advice}>
@@ -31,14 +32,14 @@ function CheckRow({ check: { id, passed, cause, reading } }: { check: Check }) {
 }
 
 /** Failed checks come first. */
-export function ChecksSection({ checks }: { checks: readonly Check[] }) {
+export function ChecksSection({ checks, serial }: { checks: Check[]; serial?: string | null }) {
   const { t } = useTranslation();
   const passed = checks.filter((check) => check.passed);
   const failed = checks.filter((check) => !check.passed);
   return (
     <Section title={t('diagnostics.checksPassed', { passed: passed.length, total: checks.length })}>
       {[...failed, ...passed].map((check) => (
-        <CheckRow key={check.id} check={check} />
+        <CheckRow key={check.id} check={check} serial={serial} />
       ))}
     </Section>
   );

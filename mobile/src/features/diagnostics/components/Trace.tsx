@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
 import { Text } from '@/components/ui/Text';
-import { fonts, usePalette } from '@/lib/theme';
+import { fonts, space, usePalette } from '@/lib/theme';
 import { CHART_SECTIONS, chartScaleOf } from '../chartScale';
 
 export const AXIS_WIDTH = 38;
@@ -35,7 +35,9 @@ export function Trace({ points, metric, label, color, width, height }: Props) {
   const range = { from: textOf(scale.weakest), to: textOf(scale.strongest) };
   return (
     <View accessible role="img" aria-label={t('diagnostics.chart.spoken', { label, ...range })}>
-      <Text preset="label">{label}</Text>
+      <Text preset="label" style={{ marginTop: space.medium, marginBottom: space.tight }}>
+        {label}
+      </Text>
       <View style={{ pointerEvents: 'none' }}>
         <LineChart
           data={points.map((point) => ({
@@ -52,7 +54,8 @@ export function Trace({ points, metric, label, color, width, height }: Props) {
           endSpacing={0}
           disableScroll
           hideDataPoints
-          areaChart
+          // The library gives every fill the same id, so only one chart can have one.
+          areaChart={isPace || metric === 'watts'}
           color={color}
           thickness={2}
           startFillColor={color}

@@ -30,8 +30,11 @@ export function RaceDiagnosticsScreen({ route }: ScreenProps<'RaceDiagnostics'>)
       <VerdictBanner report={report} />
       {stored && <UploadNotice race={stored} />}
       <ScoreSection report={report} />
-      <FlagsNotice flags={verdict.flags} note={t('diagnostics.flagsNote')} />
-      <ChecksSection checks={verdict.checks} />
+      <FlagsNotice
+        flags={verdict.flags}
+        note={verdict.status === 'valid' ? t('diagnostics.flagsNote') : undefined}
+      />
+      <ChecksSection checks={verdict.checks} serial={piece?.serial} />
       {piece ? (
         <>
           <PieceChart piece={piece} machine={purpose.event.machine} />

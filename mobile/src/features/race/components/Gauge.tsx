@@ -7,10 +7,12 @@ import { Text } from '@/components/ui/Text';
 import { fonts, space, type Tone } from '@/lib/theme';
 import { useConnected } from '../hooks';
 
-/** The width of one character of the figures' typeface, as a share of its size. */
+// As shares of the type size.
 const CHARACTER_WIDTH = 0.6;
-const TRACKING = -0.04;
-const LINE_HEIGHT = 1.15;
+const TRACKING = -0.03;
+const LINE_HEIGHT = 1.1;
+
+const LABEL_HEIGHT = 20;
 
 interface FigureProps {
   read: (live: LiveFigures) => string | null;
@@ -19,26 +21,29 @@ interface FigureProps {
   tone?: Tone;
 }
 
+interface Room {
+  width: number;
+  height: number;
+}
+
 /** All that renders again on a frame, and only when its text has changed. */
-function Figure({ read, characters, tone }: FigureProps) {
+function Figure({ read, characters, tone, room }: FigureProps & { room: Room }) {
   const { t } = useTranslation();
-  const [room, setRoom] = useState({ width: 0, height: 0 });
   const text = useConnected(({ live }) => read(live)) ?? t('common.missing');
   const isStale = useConnected(({ link }) => link.status === 'lost');
   const widest = room.width / (CHARACTER_WIDTH * Math.max(characters, text.length));
-  const fontSize = Math.max(1, Math.floor(Math.min(widest, room.height / LINE_HEIGHT)));
+  const tallest = (room.height - LABEL_HEIGHT) / LINE_HEIGHT;
+  const fontSize = Math.max(1, Math.floor(Math.min(widest, tallest)));
   const size = { fontSize, lineHeight: fontSize * LINE_HEIGHT, letterSpacing: fontSize * TRACKING };
   return (
-    <View style={styles.room} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
-      <Text
-        centered
-        tone={isStale ? 'secondary' : tone}
-        allowFontScaling={false}
-        style={[styles.figure, size]}
-      >
-        {text}
-      </Text>
-    </View>
+    <Text
+      centered
+      tone={isStale ? 'secondary' : tone}
+      allowFontScaling={false}
+      style={[styles.figure, size]}
+    >
+      {text}
+    </Text>
   );
 }
 
@@ -48,23 +53,31 @@ export function Gauge({
   icon,
   ...figure
 }: FigureProps & { label: string; icon?: IconName }) {
+  const [room, setRoom] = useState<Room>({ width: 0, height: 0 });
   return (
-    <View accessible testID={label} style={styles.gauge}>
-      <Figure {...figure} />
-      <View style={styles.label}>
-        <Text preset="overline" tone="secondary" centered maxFontSizeMultiplier={1.3}>
-          {label}
-        </Text>
-        {icon && <Icon name={icon} size={14} />}
+    <View
+      accessible
+      testID={label}
+      style={styles.gauge}
+      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
+    >
+      <View style={styles.content}>
+        <Figure {...figure} room={room} />
+        <View style={styles.label}>
+          <Text preset="overline" tone="secondary" centered maxFontSizeMultiplier={1.2}>
+            {label}
+          </Text>
+          {icon && <Icon name={icon} size={14} />}
+        </View>
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  gauge: { flex: 1, paddingHorizontal: space.tight, paddingBottom: space.small },
-  room: { flex: 1, justifyContent: 'center' },
-  // Out of the flow, so that a change of text lays out nothing else.
-  figure: { position: 'absolute', left: 0, right: 0, fontFamily: fonts.mono },
+  gauge: { flex: 1, marginHorizontal: space.tight },
+  // Out of the flow, so that the figure's size cannot change the room it was worked out from.
+  content: { position: 'absolute', inset: 0, justifyContent: 'center' },
+  figure: { fontFamily: fonts.mono },
   label: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.tight },
 });

@@ -92,7 +92,7 @@ export const diagnostics = {
     heartRate: 'Heart rate',
   },
   sum: '{{watts}} W ÷ {{kg}} kg = {{score}}',
-  sumNote: 'Only you see this sum. Other athletes see the W/kg and nothing else.',
+  sumNote: 'Other athletes see only the W/kg and which checks passed.',
   scoreOffline: 'Your W/kg is not kept on this device, so it shows only while you are online.',
   weighInDeleted: 'You deleted the weigh-in behind this score, so its sum cannot be shown.',
   scoreAfterUpload: 'The server works out your W/kg once the piece is uploaded.',
