@@ -28,6 +28,7 @@ export function Choices<Value>(props: ChoiceProps<Value> & { scrolls?: boolean }
             key={index}
             role="radio"
             aria-checked={isChosen}
+            style={!props.scrolls && styles.fitting}
             onPress={() => {
               haptics.picked();
               props.onChange(option.value);
@@ -54,6 +55,7 @@ export function Choices<Value>(props: ChoiceProps<Value> & { scrolls?: boolean }
 const useSheet = themedSheet((palette) => ({
   row: { flexDirection: 'row', columnGap: space.small },
   wrapping: { flexWrap: 'wrap' },
+  fitting: { maxWidth: '100%' },
   inset: { paddingHorizontal: space.gutter },
   bleed: { marginHorizontal: -space.gutter, flexGrow: 0, flexShrink: 0 },
   chip: {

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Choices } from '@/components/ui/Choices';
+import { Field } from '@/components/ui/Field';
 import { Notice } from '@/components/ui/Notice';
 import { Stack } from '@/components/ui/Stack';
 import type { Schemas } from '@/types/api';
@@ -21,12 +22,14 @@ export function Destination({ scopes, scope, onChange }: Props) {
   return (
     <Stack gap="tight">
       {scopes.length > 1 && (
-        <Choices
-          label={t('weighIn.sendTo')}
-          options={scopes.map((each) => ({ value: each.gym?.id ?? null, label: placeOf(each) }))}
-          value={scope.gym?.id ?? null}
-          onChange={onChange}
-        />
+        <Field label={t('weighIn.sendTo')}>
+          <Choices
+            label={t('weighIn.sendTo')}
+            options={scopes.map((each) => ({ value: each.gym?.id ?? null, label: placeOf(each) }))}
+            value={scope.gym?.id ?? null}
+            onChange={onChange}
+          />
+        </Field>
       )}
       {obstacle ? (
         <Notice

@@ -28,10 +28,7 @@ export function WeighInScreen({ route }: ScreenProps<'WeighIn'>) {
   const decided = history.data?.filter(({ state }) => state !== 'submitted') ?? [];
 
   return (
-    <Screen
-      refresh={refreshReads}
-      footer={canSend && <SendBar draft={draft} gymId={scope.gym?.id ?? null} />}
-    >
+    <Screen refresh={refreshReads} footer={canSend && <SendBar draft={draft} gym={scope.gym} />}>
       <Loaded query={{ ...history, refetch: refreshReads }}>
         {(weighIns) => (
           <>

@@ -24,8 +24,9 @@ export const weighIn = {
   },
   obstacle: {
     waiting: {
-      title: 'One is already waiting there',
-      message: 'You will be told when it is decided. To replace it, open it above and delete it.',
+      title: 'Yours is waiting for review',
+      message:
+        'You can send another here once it is decided. To replace it now, open it above and delete it.',
     },
     noReviewer: {
       title: 'Nobody there can review it',
@@ -34,7 +35,7 @@ export const weighIn = {
   },
   code: {
     label: 'Code of the day',
-    hint: 'Write it on paper and lay it by the scale. Good for one weigh-in, until {{time}}.',
+    hint: 'Write it on paper and lay it by the scale.\nUse it once, by {{time}}.',
     changedTitle: 'Your code has changed',
     changed: 'This photo was taken for {{old}}, which no longer counts. Retake it with {{code}}.',
   },
@@ -68,6 +69,7 @@ export const weighIn = {
     sentAs: 'Will be sent as {{weight}}.',
   },
   send: 'Send for review',
+  goesTo: { platform: 'To the platform’s reviewers', gym: 'To the admins of {{gym}}' },
   sent: 'Weigh-in sent for review.',
   unconfirmed:
     'The server did not confirm it. Your photo and weight are still here. Send again: it cannot count twice.',
