@@ -1,7 +1,7 @@
 import { GymAdminScreen } from '@/features/gyms/screens/GymAdminScreen';
 import { GymCreateScreen } from '@/features/gyms/screens/GymCreateScreen';
 import { GymLadderCreateScreen } from '@/features/gyms/screens/GymLadderCreateScreen';
-import { GymsScreen } from '@/features/gyms/screens/GymsScreen';
+import { MyGymsScreen } from '@/features/gyms/screens/MyGymsScreen';
 import { JoinByCodeScreen } from '@/features/gyms/screens/JoinByCodeScreen';
 import { ReviewQueueScreen } from '@/features/review/screens/ReviewQueueScreen';
 import { ReviewWeighInScreen } from '@/features/review/screens/ReviewWeighInScreen';
@@ -27,7 +27,7 @@ export const weighInScreens = {
     linking: 'review/weigh-ins/:weighInId',
     options: titled('review.decisionTitle'),
   },
-  Gyms: { screen: GymsScreen, linking: 'gyms', options: titled('gyms.title') },
+  Gyms: { screen: MyGymsScreen, linking: 'gyms', options: titled('gyms.title') },
   GymCreate: { screen: GymCreateScreen, linking: 'gyms/new', options: titled('gyms.create.title') },
   JoinByCode: {
     screen: JoinByCodeScreen,

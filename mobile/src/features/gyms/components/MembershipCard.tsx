@@ -10,7 +10,7 @@ import type { Schemas } from '@/types/api';
 import { useLeaving } from '../hooks';
 import { GymLadders } from './GymLadders';
 
-export function GymCard({ gym }: { gym: Schemas['Gym'] }) {
+export function MembershipCard({ gym }: { gym: Schemas['Gym'] }) {
   const { t } = useTranslation();
   const navigator = useNavigator();
   const leaving = useLeaving(gym);

@@ -6,9 +6,9 @@ import { Screen } from '@/components/ui/Screen';
 import { useNavigator } from '@/lib/useNavigator';
 import { useMyGyms } from '@/services/queries/gyms';
 import { refreshReads } from '@/services/queries/queryClient';
-import { GymCard } from '../components/GymCard';
+import { MembershipCard } from '../components/MembershipCard';
 
-export function GymsScreen() {
+export function MyGymsScreen() {
   const { t } = useTranslation();
   const navigator = useNavigator();
   const myGyms = useMyGyms();
@@ -27,7 +27,7 @@ export function GymsScreen() {
       <Loaded query={myGyms}>
         {(gyms) =>
           gyms.length > 0 ? (
-            gyms.map((gym) => <GymCard key={gym.id} gym={gym} />)
+            gyms.map((gym) => <MembershipCard key={gym.id} gym={gym} />)
           ) : (
             <Placard icon="people-outline" title={t('gyms.empty')} hint={t('gyms.emptyHint')} />
           )
