@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import { ladderOf, ROW_2000 } from './ladders';
 import type { Demo } from './demo';
+import { button, ladderOf, openChallenge, ROW_2000 } from './ladders';
 
 export const heading = (page: Page, name: string) =>
   page.getByRole('heading', { name, exact: true });
@@ -13,6 +13,13 @@ export const openPractice = (page: Page, machine: string, eventKind: string, eve
 export async function openTimeTrial(page: Page, demo: Demo, kind = ROW_2000) {
   const { id } = await ladderOf(demo, 'athlete', kind);
   await page.goto(`/connect?ladderId=${id}`);
+}
+
+/** Opens Connect monitor for the accepted challenge that the demo's athlete has yet to race. */
+export async function openSkiChallenge(page: Page) {
+  await openChallenge(page, 'Outgoing', 'Ski 1000 m');
+  await button(page, 'Race').click();
+  await button(page, 'Find monitor').waitFor();
 }
 
 /** All but stops the page's clock during `work`, so that a slow machine cannot lose a countdown. */

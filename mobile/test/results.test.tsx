@@ -142,6 +142,13 @@ describe('the chart’s scale', () => {
     expect(scale?.heightOf(40)).toBe(0);
   });
 
+  test('a rest does not flatten the pace, and a steady figure stays off the bottom', () => {
+    expect(chartScaleOf([120, 120, 121, 119, 122, 400], true)?.labels).toEqual([
+      160, 140, 120, 100,
+    ]);
+    expect(chartScaleOf([27, 27, 27], false)?.heightOf(27)).toBe(1);
+  });
+
   test('nothing is drawn for a belt that was not worn', () => {
     expect(chartScaleOf([null, null], false)).toBeNull();
   });
