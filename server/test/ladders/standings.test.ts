@@ -1,8 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import { declineChallenge } from '../../src/features/challenges/endpoints';
 import { readStandings } from '../../src/features/ladders/endpoints';
+import { standingsReader } from '../../src/features/ladders/standings';
 import { updateProfile } from '../../src/features/profile/endpoints';
-import { byId, fieldOf, type Field } from '../support/competitors';
+import { byId, fieldOf, newCompetitor, type Field } from '../support/competitors';
 import { serverWithFreshLadders } from '../support/freshLadders';
 
 const server = await serverWithFreshLadders();
@@ -88,6 +89,20 @@ describe('names', () => {
   it("on a gym's ladder are display names, with the switch off", async () => {
     const field = await fieldOf(server, 2, { inGym: true });
     expect((await field.standings(2)).rows.map((row) => row.name)).toEqual(['Rower 1', 'Rower 2']);
+  });
+});
+
+describe('readers of one page at the same moment', () => {
+  it('each get their own entry, and a non-member among them gets 404', async () => {
+    const field = await fieldOf(server, 3, { inGym: true });
+    const outsider = await newCompetitor(server);
+    const read = standingsReader(server.context);
+    const userIds = [outsider, ...[1, 3, 3].map(field.athlete)].map(({ profile }) => profile.id);
+    const answers = await Promise.allSettled(
+      userIds.map((userId) => read({ userId, isReviewer: false }, field.ladder.id, { limit: 50 })),
+    );
+    const atRank = (rank: number) => ({ value: { ladder: { myEntry: { rank } } } });
+    expect(answers).toMatchObject([{ reason: { status: 404 } }, ...[1, 3, 3].map(atRank)]);
   });
 });
 

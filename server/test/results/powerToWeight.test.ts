@@ -28,7 +28,7 @@ const withReason = { body: { reason: 'The scale shows 88.8 kg.' } };
 
 async function weighedField(weights: number[], options: { inGym?: boolean; byGym?: boolean } = {}) {
   const field = await fieldOf(server, weights.length, { type: 'ptw', inGym: options.inGym });
-  const weighIns = [];
+  const weighIns: { id: string }[] = [];
   for (const [index, kg] of weights.entries()) {
     weighIns.push(
       await approveWeight(server, field.athlete(index + 1), kg, options.byGym ? field.gymId : null),

@@ -1,4 +1,4 @@
-import { and, eq, inArray, lte, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Clock, Context } from '../../context';
 import type { Database } from '../../db/database';
 import { challenges } from '../../db/schema/challenges';
@@ -70,11 +70,14 @@ export async function changeLadder<T>(
   return outcome;
 }
 
-/** A condition on `ladders`: it has an overdue challenge, or last year's age groups. */
+/**
+ * A condition on `ladders`: it has an overdue challenge, or last year's age groups. Asking for the
+ * earliest deadline always takes the index, where `exists` can scan every challenge.
+ */
 export const isUnsettled = (now: SQL | Date) =>
   sql<boolean>`(${ladders.ageGroupYear} < extract(year from ${now}::timestamptz at time zone 'UTC')
-    or exists (select from ${challenges} where ${eq(challenges.ladderId, ladders.id)}
-      and ${lte(challenges.dueAt, sql`${now}::timestamptz`)}))`;
+    or (select min(due_at) from ${challenges} where ${eq(challenges.ladderId, ladders.id)})
+      <= ${now}::timestamptz)`;
 
 /** Brings ladders up to the present, each in a transaction of its own. */
 export async function settleLadders(

@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { AGE_GROUPS } from '@erg/core/ladder/ageGroup';
 import { obstacleTo } from '@erg/core/ladder/reach';
 import { SEX_CATEGORIES } from '@erg/core/people/profile';
@@ -11,10 +12,11 @@ import { ladderOf } from './catalogue';
 import type { standingsPageSchema, standingsQuerySchema } from './endpoints';
 import { settleLadders } from './lock';
 import { nameOnLadder } from './names';
-import { prepareStandings, type StoredRow } from './standingsQuery';
+import { prepareStandings, type StoredEntry, type StoredRow } from './standingsQuery';
 
 type Query = z.infer<typeof standingsQuerySchema>;
 type Page = z.infer<typeof standingsPageSchema>;
+type Ask = { ladderId: string; query: Query };
 
 /** Asks for one row beyond each end of the page, which tells whether there is more that way. */
 function windowOf({ afterRank, beforeRank, limit }: Query) {
@@ -46,35 +48,74 @@ function rowOf(ladder: LadderRow, stored: StoredRow) {
   return { entryId, rank, name, ageGroup, score };
 }
 
+const dateOf = (stored: string | null) => (stored === null ? null : new Date(stored));
+
+function inReachOf({ lockedUntil, outgoing, rivals }: StoredEntry, now: Date) {
+  const own = { lockedUntil: dateOf(lockedUntil), outgoing };
+  return (rivals ?? []).map(([entryId, until, incoming]) => {
+    const obstacle = obstacleTo(own, { lockedUntil: dateOf(until), incoming }, now);
+    const blockedUntil = obstacle?.until?.toISOString() ?? null;
+    return { entryId, block: obstacle?.block ?? null, blockedUntil };
+  });
+}
+
+/**
+ * Those who ask for the same page in the same turn of the event loop share one query. It starts
+ * after they have all asked and nothing is kept from it, so no name is ever stale.
+ */
 export function standingsReader(context: Context) {
   const everyone = prepareStandings(context.db, false);
   const filtered = prepareStandings(context.db, true);
 
-  return async function read(viewer: Viewer, ladderId: string, query: Query): Promise<Page> {
+  async function readShared(
+    { ladderId, query }: Ask,
+    userIds: string[],
+  ): Promise<(userId: string) => Page | null> {
     const { ageGroup, sexCategory } = query;
     const now = context.clock.now();
     const [found] = await (ageGroup || sexCategory ? filtered : everyone).execute({
       ...windowOf(query),
       ladderId,
-      userId: viewer.userId,
+      userIds: JSON.stringify(userIds),
       now: now.toISOString(),
       ageGroups: JSON.stringify(ageGroup ? [ageGroup] : AGE_GROUPS),
       sexCategories: JSON.stringify(sexCategory ? [sexCategory] : SEX_CATEGORIES),
     });
-    if (!found) throw notFound('ladder');
+    if (!found?.viewers) return () => null;
     if (found.isUnsettled) {
       await settleLadders(context, eq(ladders.id, ladderId));
-      return read(viewer, ladderId, query);
+      return readShared({ ladderId, query }, userIds);
     }
 
-    const own = { lockedUntil: found.mine?.lockedUntil ?? null, outgoing: found.outgoing };
-    const inReach = (found.rivals ?? []).map(([entryId, until, incoming]) => {
-      const lockedUntil = until === null ? null : new Date(until);
-      const obstacle = obstacleTo(own, { lockedUntil, incoming }, now);
-      const blockedUntil = obstacle?.until?.toISOString() ?? null;
-      return { entryId, block: obstacle?.block ?? null, blockedUntil };
-    });
     const rows = (found.rows ?? []).map((stored) => rowOf(found.ladder, stored));
-    return { ladder: ladderOf(found, now), inReach, ...pageAround(rows, query) };
+    const page = pageAround(rows, query);
+    return (userId) => {
+      const stored = found.viewers?.[userId]?.mine;
+      if (stored === undefined) return null;
+      const mine = stored && { ...stored, lockedUntil: dateOf(stored.lockedUntil) };
+      const inReach = stored ? inReachOf(stored, now) : [];
+      return { ladder: ladderOf({ ...found, mine }, now), inReach, ...page };
+    };
+  }
+
+  const gathering = new Map<string, { userIds: string[]; read: ReturnType<typeof readShared> }>();
+
+  function gather(key: string, ask: Ask) {
+    const userIds: string[] = [];
+    const read = nextTurn().then(() => {
+      gathering.delete(key);
+      return readShared(ask, userIds);
+    });
+    gathering.set(key, { userIds, read });
+    return { userIds, read };
+  }
+
+  return async ({ userId }: Viewer, ladderId: string, query: Query) => {
+    const key = JSON.stringify([ladderId, query]);
+    const { userIds, read } = gathering.get(key) ?? gather(key, { ladderId, query });
+    userIds.push(userId);
+    const page = (await read)(userId);
+    if (!page) throw notFound('ladder');
+    return page;
   };
 }

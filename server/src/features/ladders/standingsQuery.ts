@@ -1,5 +1,5 @@
 import type { AgeGroup } from '@erg/core/ladder/ageGroup';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { challenges } from '../../db/schema/challenges';
 import { gyms } from '../../db/schema/gyms';
@@ -24,7 +24,18 @@ export type StoredRow = [
   showPublicName: boolean,
 ];
 
-export type StoredRival = [entryId: string, lockedUntil: string | null, incoming: number];
+export interface StoredEntry {
+  id: string;
+  rank: number | null;
+  bestScore: number | null;
+  lockedUntil: string | null;
+  isPlaced: boolean;
+  outgoing: number;
+  rivals: [entryId: string, lockedUntil: string | null, incoming: number][] | null;
+}
+
+/** A constant limit inside each variable one lets PostgreSQL keep a plan between requests. */
+const MOST_ROWS = sql.raw(String(MAX_STANDINGS_ROWS + 1));
 
 const SIDES_OF_BOUNDARY = {
   above: { comparison: sql`<=`, direction: sql`desc`, count: placeholder('countAbove') },
@@ -34,11 +45,10 @@ const SIDES_OF_BOUNDARY = {
 /** The entries nearest to the boundary rank on one side of it, by one index walk a category. */
 function nearest(side: 'above' | 'below', isFiltered: boolean) {
   const { comparison, direction, count } = SIDES_OF_BOUNDARY[side];
-  // The constant limit lets PostgreSQL keep one plan instead of planning every request.
   const walk = (category: SQL) => sql`(select * from (
     select id, rank, age_group, best_score, user_id from ${ladderEntries} walked
     where ladder_id = ${ladders.id} and rank ${comparison} ${placeholder('boundary')} ${category}
-    order by rank ${direction} limit ${sql.raw(String(MAX_STANDINGS_ROWS + 1))}
+    order by rank ${direction} limit ${MOST_ROWS}
   ) bounded limit ${count})`;
   if (!isFiltered) return walk(sql``);
   return sql`(select found.*
@@ -56,38 +66,44 @@ const rowsAround = (isFiltered: boolean) => sql<StoredRow[] | null>`(
   ) order by near.rank)
   from (${nearest('above', isFiltered)} union all ${nearest('below', isFiltered)}) near)`;
 
-const countOpen = (column: 'challenger_id' | 'target_id', userId: SQL) => sql<number>`(
-  select count(*)::int from ${challenges} held
+const countOpen = (column: 'challenger_id' | 'target_id', userId: SQL) => sql`(
+  select count(*) from ${challenges} held
   where held.${sql.raw(column)} = ${userId} and held.ladder_id = ${ladders.id}
     and held.due_at is not null)`;
 
-const rivals = sql<StoredRival[] | null>`(
+const rivals = sql`(
   select json_agg(json_build_array(id, locked_until, ${countOpen('target_id', sql`rival.user_id`)})
     order by rank)
-  from (select * from ${ladderEntries} higher
-    where higher.ladder_id = ${ladders.id} and higher.rank < ${ladderEntries.rank}
-    order by higher.rank desc limit ${ladders.challengeReach}) rival)`;
+  from (select * from (
+    select id, rank, user_id, locked_until from ${ladderEntries} higher
+    where higher.ladder_id = ${ladders.id} and higher.rank < own.rank
+    order by higher.rank desc limit ${MOST_ROWS}
+  ) bounded limit ${ladders.challengeReach}) rival)`;
 
-/** All that a page of standings shows, in one round trip and so from one snapshot. */
-export function prepareStandings(db: Database, isFiltered: boolean) {
-  const userId = placeholder('userId');
-  return db
+const viewerId = sql`asking.id::uuid`;
+
+/** Keyed by user id. It leaves out anyone who may not see the ladder. */
+const viewers = sql<Record<string, { mine: StoredEntry | null }> | null>`(
+  select json_object_agg(asking.id, json_build_object('mine', (
+    select json_build_object('id', id, 'rank', rank, 'bestScore', best_score,
+      'lockedUntil', locked_until, 'isPlaced', is_placed,
+      'outgoing', ${countOpen('challenger_id', viewerId)}, 'rivals', ${rivals})
+    from ${ladderEntries} own where own.ladder_id = ${ladders.id} and own.user_id = ${viewerId})))
+  from jsonb_array_elements_text(${placeholder('userIds')}::text::jsonb) asking (id)
+  where ${maySeeLadder({ userId: viewerId })})`;
+
+/** One page and how each of its viewers stands, in one round trip and so from one snapshot. */
+export const prepareStandings = (db: Database, isFiltered: boolean) =>
+  db
     .select({
       ladder: ladders,
       gym: gymLabel,
       entryCount,
-      mine: ladderEntries,
-      outgoing: countOpen('challenger_id', sql`${userId}`),
-      rivals,
+      viewers,
       rows: rowsAround(isFiltered),
       isUnsettled: isUnsettled(sql`${placeholder('now')}`),
     })
     .from(ladders)
     .leftJoin(gyms, eq(gyms.id, ladders.gymId))
-    .leftJoin(
-      ladderEntries,
-      and(eq(ladderEntries.ladderId, ladders.id), eq(ladderEntries.userId, userId)),
-    )
-    .where(and(eq(ladders.id, placeholder('ladderId')), maySeeLadder({ userId })))
+    .where(eq(ladders.id, placeholder('ladderId')))
     .prepare(isFiltered ? 'filtered_standings' : 'standings');
-}
