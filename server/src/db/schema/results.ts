@@ -63,7 +63,7 @@ export const raceResults = pgTable(
   ],
 );
 
-export type ResultRow = typeof raceResults.$inferSelect;
+export type RaceResultRow = typeof raceResults.$inferSelect;
 
 export const raceSamples = pgTable('race_samples', {
   resultId: uuid()

@@ -2,7 +2,7 @@ import { isOpen, openDisputeWindow } from '@erg/core/ladder/states';
 import type { Side } from '@erg/core/ladder/vocabulary';
 import type { z } from 'zod';
 import type { challengeSteps, disputes } from '../../db/schema/challenges';
-import type { ResultRow } from '../../db/schema/results';
+import type { RaceResultRow } from '../../db/schema/results';
 import { nameOnLadder } from '../ladders/names';
 import { ladderSummaryOf } from '../ladders/summary';
 import { ownResultOf, sharedResultOf } from '../results/views';
@@ -19,7 +19,7 @@ export function disputeOf(dispute: typeof disputes.$inferSelect) {
 
 interface ChallengeFacts extends ChallengeWithParties {
   steps: (typeof challengeSteps.$inferSelect)[];
-  results: ResultRow[];
+  results: RaceResultRow[];
 }
 
 /** A challenge as one of its two sides sees it. */

@@ -1,14 +1,14 @@
 import type { z } from 'zod';
-import type { ResultRow } from '../../db/schema/results';
+import type { RaceResultRow } from '../../db/schema/results';
 import type { LadderSummary } from '../ladders/summary';
 import type { judgedResultSchema, ownResultSchema, sharedResultSchema } from './endpoints';
 
-function figuresOf({ elapsedSec, distanceM, avgWatts, avgRate }: ResultRow) {
+function figuresOf({ elapsedSec, distanceM, avgWatts, avgRate }: RaceResultRow) {
   return { elapsedSec, distanceM, avgWatts, avgRate };
 }
 
 export function ownResultOf(
-  result: ResultRow,
+  result: RaceResultRow,
   ladder: LadderSummary,
 ): z.infer<typeof ownResultSchema> {
   return {
@@ -30,7 +30,7 @@ export function ownResultOf(
 
 /** Any figure beside a W/kg gives away the weight, so `showsFigures` decides on all of them. */
 export function sharedResultOf(
-  result: ResultRow,
+  result: RaceResultRow,
   showsFigures: boolean,
 ): z.infer<typeof sharedResultSchema> {
   return {
@@ -42,7 +42,7 @@ export function sharedResultOf(
 
 /** A flag counts as a figure: it says that the watts were over a known limit. */
 export function judgedResultOf(
-  result: ResultRow,
+  result: RaceResultRow,
   showsFigures: boolean,
 ): z.infer<typeof judgedResultSchema> {
   const { id, status, invalidReason, flags, sampleCount, droppedPct } = result;

@@ -5,7 +5,7 @@ import type { Clock, Context } from '../../context';
 import type { Database } from '../../db/database';
 import { challenges, disputes } from '../../db/schema/challenges';
 import { ladders } from '../../db/schema/ladders';
-import { raceResults, type ResultRow } from '../../db/schema/results';
+import { raceResults, type RaceResultRow } from '../../db/schema/results';
 import { conflict, forbidden, notFound } from '../../http/refusal';
 import type { Viewer } from '../../http/viewer';
 import { judgesScope } from '../access/policy';
@@ -36,7 +36,11 @@ async function reconsider(locked: LockedLadder, challengeId: string, userId: str
 }
 
 /** Takes a valid piece's score away, and with it whatever the piece won. */
-export async function invalidatePiece(locked: LockedLadder, result: ResultRow, grounds: Grounds) {
+export async function invalidatePiece(
+  locked: LockedLadder,
+  result: RaceResultRow,
+  grounds: Grounds,
+) {
   const { id, userId, challengeId, score, passedEntryIds } = result;
   await locked.tx
     .update(raceResults)
