@@ -57,6 +57,7 @@ export const raceResults = pgTable(
     index().on(t.challengeId),
     index().on(t.weighInId),
     index().on(t.ladderId, t.sequence),
+    index().on(t.sequence),
     index()
       .on(t.isFlagged, t.sequence)
       .where(sql`status = 'valid'`),

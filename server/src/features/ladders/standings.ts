@@ -1,7 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { AGE_GROUPS } from '@erg/core/ladder/ageGroup';
 import { obstacleTo } from '@erg/core/ladder/reach';
-import { SEX_CATEGORIES } from '@erg/core/people/profile';
 import { eq } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { Context } from '../../context';
@@ -78,8 +76,8 @@ export function standingsReader(context: Context) {
       ladderId,
       userIds: JSON.stringify(userIds),
       now: now.toISOString(),
-      ageGroups: JSON.stringify(ageGroup ? [ageGroup] : AGE_GROUPS),
-      sexCategories: JSON.stringify(sexCategory ? [sexCategory] : SEX_CATEGORIES),
+      ageGroup: ageGroup ?? null,
+      sexCategory: sexCategory ?? null,
     });
     if (!found?.viewers) return () => null;
     if (found.isUnsettled) {

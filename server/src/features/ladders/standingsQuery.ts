@@ -1,4 +1,5 @@
-import type { AgeGroup } from '@erg/core/ladder/ageGroup';
+import { AGE_GROUPS, type AgeGroup } from '@erg/core/ladder/ageGroup';
+import { SEX_CATEGORIES } from '@erg/core/people/profile';
 import { eq, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { challenges } from '../../db/schema/challenges';
@@ -42,6 +43,11 @@ const SIDES_OF_BOUNDARY = {
   below: { comparison: sql`>`, direction: sql`asc`, count: placeholder('countBelow') },
 };
 
+/** The filter's value, or all. Spelt out, since a list of unknown length makes PostgreSQL use JIT. */
+const wanted = (all: readonly string[], filter: string) => sql`(
+  select wanted from (values ${sql.raw(all.map((each) => `('${each}')`).join())}) known (wanted)
+  where wanted = coalesce(${placeholder(filter)}, wanted))`;
+
 /** The entries nearest to the boundary rank on one side of it, by one index walk a category. */
 function nearest(side: 'above' | 'below', isFiltered: boolean) {
   const { comparison, direction, count } = SIDES_OF_BOUNDARY[side];
@@ -52,8 +58,7 @@ function nearest(side: 'above' | 'below', isFiltered: boolean) {
   ) bounded limit ${count})`;
   if (!isFiltered) return walk(sql``);
   return sql`(select found.*
-    from jsonb_array_elements_text(${placeholder('ageGroups')}::text::jsonb) ages (wanted),
-      jsonb_array_elements_text(${placeholder('sexCategories')}::text::jsonb) sexes (wanted),
+    from ${wanted(AGE_GROUPS, 'ageGroup')} ages, ${wanted(SEX_CATEGORIES, 'sexCategory')} sexes,
       lateral ${walk(sql`and age_group = ages.wanted and sex_category = sexes.wanted`)} found
     order by rank ${direction} limit ${count})`;
 }

@@ -1,0 +1,1 @@
+CREATE INDEX "race_results_sequence_index" ON "race_results" USING btree ("sequence");
