@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { racePiece, withMonitor } from './support/bluetooth';
 import { expect, reviewScreen, test } from './support/fixtures';
 import {
   button,
@@ -103,4 +104,15 @@ test('a 401 leads to Sign in, and leaves no standings behind', async ({ openAs }
   );
   await expect(page.getByText(/You were signed out/)).toBeVisible();
   await expect.poll(() => storedText(page)).not.toContain('Callum MacLeod');
+});
+
+test('a challenge raced offline is not offered to race again', async ({ openAs }) => {
+  const page = await openAs('athlete', withMonitor);
+  await openChallenge(page, 'Outgoing', 'Race by');
+  await button(page, 'Race').click();
+  await page.context().setOffline(true);
+  await racePiece(page, { machine: 'ski', elapsedSec: 205 });
+  await button(page, 'Done').click();
+  await expect(page.getByRole('heading', { name: 'Raced, not yet sent' })).toBeVisible();
+  await expect(button(page, 'Race')).toHaveCount(0);
 });

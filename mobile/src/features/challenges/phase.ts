@@ -15,7 +15,7 @@ export const STATE_TONES: Record<ChallengeState, Tone> = {
 };
 
 /** Whose turn it is in an open challenge, and by when. Null once it is closed. */
-export function turnOf(challenge: Challenge) {
+export function turnOf(challenge: Challenge, hasQueuedPiece = false) {
   const { state, mySide, acceptBy, raceBy } = challenge;
   if (state === 'pending') {
     const isMine = mySide === 'target';
@@ -23,6 +23,7 @@ export function turnOf(challenge: Challenge) {
   }
   if (state !== 'accepted' || !raceBy) return null;
   const isMine = !challenge[mySide].hasRaced;
+  if (isMine && hasQueuedPiece) return { kind: 'toUpload', isMine, due: raceBy } as const;
   return { kind: isMine ? 'toRace' : 'awaitingRace', isMine, due: raceBy } as const;
 }
 

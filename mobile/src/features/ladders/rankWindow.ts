@@ -19,6 +19,8 @@ export function pageStartFor(rank: number) {
   return Math.max(0, Math.round(rank / step) - 1) * step;
 }
 
+const after = (afterRank: number): RankCursor => ({ afterRank });
+
 function joined({ pages }: InfiniteData<Page>) {
   const [first] = pages;
   const rows = pages.flatMap((page) => page.rows);
@@ -37,7 +39,7 @@ export function useRankWindow(
 ) {
   const copyKey = ['openingPage', ladderId, filter, afterRank === 0 ? 'top' : 'ownRow'];
   const copy = queryClient.getQueryState<Page>(copyKey);
-  const opening: RankCursor = { afterRank };
+  const opening = after(afterRank);
   const queryKey = ['standings', ladderId, filter, afterRank, visit];
   const query = useInfiniteQuery({
     ...useWhileShown(),
@@ -48,17 +50,17 @@ export function useRankWindow(
       if (isOpening && !signal.aborted) client.setQueryData(copyKey, page);
       return page;
     },
-    initialPageParam: opening as RankCursor,
+    initialPageParam: opening,
     initialData: copy?.data && { pages: [copy.data], pageParams: [opening] },
     initialDataUpdatedAt: copy?.dataUpdatedAt,
     getPreviousPageParam: ({ previous }) => (previous === null ? null : { beforeRank: previous }),
-    getNextPageParam: ({ next }) => (next === null ? null : { afterRank: next }),
+    getNextPageParam: ({ next }) => (next === null ? null : after(next)),
     select: joined,
   });
 
   const isSliding = query.isFetchingPreviousPage || query.isFetchingNextPage;
 
-  // Not `maxPages`, which swaps pages in one step: FlashList loses its place unless the length changes.
+  // Not `maxPages`: FlashList loses its place when one page replaces another in a single step.
   function slide(way: 'up' | 'down') {
     if (isSliding || !(way === 'up' ? query.hasPreviousPage : query.hasNextPage)) return;
     const held = queryClient.getQueryData<InfiniteData<Page>>(queryKey);

@@ -3,8 +3,7 @@ import { Button } from '@/components/ui/Button';
 import { useNavigator } from '@/lib/useNavigator';
 import { askFirst } from '@/store/question';
 import type { Schemas } from '@/types/api';
-import { useAnswering } from '../hooks';
-import { turnOf } from '../phase';
+import { useAnswering, useTurn } from '../hooks';
 
 type Props = { challenge: Schemas['Challenge'] };
 
@@ -41,7 +40,7 @@ function AnswerButtons({ challenge }: Props) {
 export function ChallengeActions({ challenge }: Props) {
   const { t } = useTranslation();
   const navigator = useNavigator();
-  const turn = turnOf(challenge)?.kind;
+  const turn = useTurn(challenge)?.kind;
   if (turn === 'toAnswer') return <AnswerButtons challenge={challenge} />;
   return turn === 'toRace' ? (
     <Button

@@ -11,14 +11,15 @@ import { dotted, eventTitle, ladderKind } from '@/lib/labels';
 import { space } from '@/lib/theme';
 import { useNavigator } from '@/lib/useNavigator';
 import type { Schemas } from '@/types/api';
-import { fortuneOf, STATE_TONES, turnOf } from '../phase';
+import { useTurn } from '../hooks';
+import { fortuneOf, STATE_TONES } from '../phase';
 
 export function ChallengeRow({ challenge }: { challenge: Schemas['Challenge'] }) {
   const { t } = useTranslation();
   const navigator = useNavigator();
   const { id, ladder, state, mySide, timeline } = challenge;
   const { name } = challenge[otherSide(mySide)];
-  const turn = turnOf(challenge);
+  const turn = useTurn(challenge);
   const fortune = fortuneOf(challenge);
   const lastStep = timeline.at(-1);
   const isStressed = turn ? turn.isMine : fortune === 'won';

@@ -5,12 +5,13 @@ import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { momentText } from '@/lib/dates';
 import type { Schemas } from '@/types/api';
-import { causeOf, fortuneOf, STATE_TONES, turnOf } from '../phase';
+import { useTurn } from '../hooks';
+import { causeOf, fortuneOf, STATE_TONES } from '../phase';
 
 export function ChallengeStatus({ challenge }: { challenge: Schemas['Challenge'] }) {
   const { t } = useTranslation();
   const { state } = challenge;
-  const turn = turnOf(challenge);
+  const turn = useTurn(challenge);
   return (
     <Stack gap="tight">
       <Stack row>

@@ -14,17 +14,18 @@ import { ChallengeStatus } from '../components/ChallengeStatus';
 import { DisputePanel } from '../components/DisputePanel';
 import { Pieces } from '../components/Pieces';
 import { Timeline } from '../components/Timeline';
-import { useLiveChallenge } from '../hooks';
-import { turnOf } from '../phase';
+import { useLiveChallenge, useTurn } from '../hooks';
 
 function Details({ challenge }: { challenge: Schemas['Challenge'] }) {
   const { t } = useTranslation();
   const { id, ladder, state, mySide, winner, raceBy } = challenge;
+  const turn = useTurn(challenge);
   const contender = (side: Side): Contender => {
     const { name, rank, hasRaced, result } = challenge[side];
     const score = result?.score ?? null;
     const absence = t(isOpen(state) ? 'challenges.notRaced' : 'challenges.noPiece');
-    const progress = hasRaced ? t('challenges.raced') : absence;
+    const isQueued = side === mySide && turn?.kind === 'toUpload';
+    const progress = hasRaced || isQueued ? t('challenges.raced') : absence;
     return {
       name,
       place: t(isOpen(state) ? 'ladders.standings.rank' : 'challenges.formerRank', { rank }),
@@ -36,7 +37,7 @@ function Details({ challenge }: { challenge: Schemas['Challenge'] }) {
     <>
       <ChallengeStatus challenge={challenge} />
       <PendingUploads challengeId={id} />
-      {turnOf(challenge) && !challenge[mySide].hasRaced && (
+      {turn && !challenge[mySide].hasRaced && (
         <WeighInNotice ladder={ladder} until={raceBy ?? undefined} />
       )}
       <FaceOff

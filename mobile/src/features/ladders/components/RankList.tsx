@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useRef, useState, type ReactElement } from 'react';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -32,15 +32,15 @@ export function RankList({ query, slide, isSliding, standings, opensAtOwnRow, em
   const firstShown = ownIndex - ladder.challengeReach;
 
   const list = useRef<FlashListRef<Schemas['RankedEntry']>>(null);
-  function open(entryId: string, index: number) {
-    setOpenEntryId(entryId);
+  const toggle = useCallback((entryId: string, index: number) => {
+    setOpenEntryId((open) => (open === entryId ? null : entryId));
     // What opens under one of the last rows in view would otherwise be out of sight.
     if (list.current && index >= list.current.computeVisibleIndices().endIndex - 1) {
       requestAnimationFrame(() => {
         void list.current?.scrollToIndex({ index, viewPosition: 0.75, animated: true });
       });
     }
-  }
+  }, []);
 
   const readAbove = () => slide('up');
   const readBelow = () => slide('down');
@@ -60,9 +60,8 @@ export function RankList({ query, slide, isSliding, standings, opensAtOwnRow, em
           row={item}
           reach={inReach.find(({ entryId }) => entryId === item.entryId)}
           isOpen={item.entryId === openEntryId}
-          onToggle={() =>
-            item.entryId === openEntryId ? setOpenEntryId(null) : open(item.entryId, index)
-          }
+          index={index}
+          onToggle={toggle}
         />
       )}
       initialScrollIndex={firstShown > 0 ? firstShown : undefined}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RankLine } from '@/components/shared/RankLine';
@@ -15,7 +16,8 @@ interface Props {
   /** Absent for a row that is out of reach. */
   reach: Schemas['EntryInReach'] | undefined;
   isOpen: boolean;
-  onToggle: () => void;
+  index: number;
+  onToggle: (entryId: string, index: number) => void;
 }
 
 function Offer({ ladder, row, reach }: Props) {
@@ -41,8 +43,8 @@ function Offer({ ladder, row, reach }: Props) {
 }
 
 /** A line of the leaderboard. A tap opens the Challenge button under it, or why there is none. */
-export function RankedRow(props: Props) {
-  const { ladder, row, reach, isOpen, onToggle } = props;
+export const RankedRow = memo(function RankedRow(props: Props) {
+  const { ladder, row, reach, isOpen, index, onToggle } = props;
   const { t } = useTranslation();
   const isMe = row.entryId === ladder.myEntry?.id;
   const score = scoreText(row.score, ladder);
@@ -59,14 +61,14 @@ export function RankedRow(props: Props) {
       <Touchable
         aria-label={spoken.filter(Boolean).join(', ')}
         aria-expanded={isOpen}
-        onPress={onToggle}
+        onPress={() => onToggle(row.entryId, index)}
       >
         <RankLine {...row} score={score} isMe={isMe} remark={remark} />
       </Touchable>
       {isOpen && <Offer {...props} />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   offer: { paddingHorizontal: space.small, paddingTop: 2, paddingBottom: space.medium },
