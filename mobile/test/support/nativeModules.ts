@@ -46,3 +46,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: sized(56),
   };
 });
+
+// Only the library's native half is replaced, so its own JavaScript runs in the tests.
+jest.mock('react-native-ble-plx/src/BleModule', () => require('./bleModule'));

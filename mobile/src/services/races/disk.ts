@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { storedRaces } from '@/store/storedRaces';
 
 const RETRY_AFTER_MS = 2000;
+const FILLER_KEY = 'roomForRace';
 
 /** What has not reached the disk yet, oldest first. Reads see it, so a failed write loses nothing. */
 const unsaved = new Map<string, string>();
@@ -51,4 +52,15 @@ export const disk = {
     const keys = await disk.keysUnder(prefix);
     if (keys.length > 0) await AsyncStorage.multiRemove(keys);
   },
+
+  /** No platform says how much is free, so this writes that much and takes it away again. */
+  async fits(characters: number) {
+    const [written] = await Promise.allSettled([
+      AsyncStorage.setItem(FILLER_KEY, '0'.repeat(characters)),
+    ]);
+    await disk.removeFiller();
+    return written.status === 'fulfilled';
+  },
+
+  removeFiller: () => AsyncStorage.removeItem(FILLER_KEY),
 };

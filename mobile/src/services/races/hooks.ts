@@ -1,14 +1,7 @@
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { runningRace } from '@/store/runningRace';
 import { useAccountId } from '@/store/session';
 import { storedRaces } from '@/store/storedRaces';
-
-/** Null when this account has started no race since the launch. */
-export function useRunningRace() {
-  const accountId = useAccountId();
-  return useStore(runningRace, ({ race }) => (race?.accountId === accountId ? race : null));
-}
 
 /** This account's races on this device, newest first. */
 export function useStoredRaces() {

@@ -75,6 +75,8 @@ const recover = (key: RaceKey) =>
 
 /** Lists the races on the disk that this launch does not know, from earlier ones or other tabs. */
 export async function loadRaces() {
+  // The app may have been killed while it was checking for room.
+  if (!storedRaces.getState().isLoaded) await Promise.allSettled([disk.removeFiller()]);
   // The latest race of this launch is left alone, so a failed set-up can still be shared.
   const unknown = (await readAllRecords()).filter(
     ({ id }) => !listed(id) && id !== runningRace.getState().race?.resultId,
