@@ -127,8 +127,9 @@ class Session implements RaceSession {
   }
 
   private takeStatus(status: Status) {
-    this.watchdog.heardFrame();
-    const isUnconfirmed = this.recorder.stage === 'armed' && !confirms(status, this.options.event);
+    const isBeforeStart = this.recorder.stage === 'armed';
+    this.watchdog.heardFrame({ isBeforeStart });
+    const isUnconfirmed = isBeforeStart && !confirms(status, this.options.event);
     this.unconfirmedFrames = isUnconfirmed ? this.unconfirmedFrames + 1 : 0;
     if (this.unconfirmedFrames === UNCONFIRMED_FRAMES) {
       this.watchdog.stop();

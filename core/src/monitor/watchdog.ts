@@ -5,6 +5,8 @@ const TICK_MS = 250;
 const LIMIT_MS = LIMITS.gapSec * 1000;
 /** Frames arrive unevenly, and a step of exactly 10 s on the monitor's clock must pass. */
 const ARRIVAL_SLACK_MS = 250;
+/** The first pull can come a whole period after the last frame at Ready. */
+const START_SLACK_MS = 1000;
 /** Longer than a 1 Hz monitor's silence when one frame is dropped. */
 const NOTICE_MS = 2750;
 /** A tick this late means that the app was suspended. */
@@ -17,6 +19,7 @@ const CATCH_UP_MS = 2000;
  */
 export class Watchdog {
   private lastFrameAt = 0;
+  private slackMs = 0;
   private isLinkDown = false;
   private isForeground = true;
   private catchUpUntil = 0;
@@ -36,7 +39,7 @@ export class Watchdog {
   }
 
   start() {
-    this.heardFrame();
+    this.heardFrame({ isBeforeStart: true });
     this.tickLater(null);
   }
 
@@ -45,7 +48,8 @@ export class Watchdog {
     this.cancelTick = null;
   }
 
-  heardFrame() {
+  heardFrame({ isBeforeStart }: { isBeforeStart: boolean }) {
+    this.slackMs = ARRIVAL_SLACK_MS + (isBeforeStart ? START_SLACK_MS : 0);
     this.lastFrameAt = this.scheduler.now();
     this.isLinkDown = false;
     this.hasCaughtUp = false;
@@ -70,7 +74,7 @@ export class Watchdog {
         this.catchUpUntil = now + CATCH_UP_MS;
       }
       const mayDecide = this.isForeground && now >= this.catchUpUntil;
-      if (mayDecide && now - this.lastFrameAt > LIMIT_MS + ARRIVAL_SLACK_MS) {
+      if (mayDecide && now - this.lastFrameAt > LIMIT_MS + this.slackMs) {
         return this.listener.onExpired();
       }
       const { secondsLeft } = this;

@@ -142,8 +142,8 @@ describe('the link', () => {
     expect(piece.samples.at(-1)?.elapsedCs).toBeGreaterThan(5900);
   });
 
-  test('lets a gap of exactly 10 s pass', async () => {
-    const race = beginRace({ event: metres(2000), gaps: [{ atSec: 60, forSec: 10 }] });
+  test.each([0, 60])('lets a gap of exactly 10 s from %i s pass', async (atSec) => {
+    const race = beginRace({ event: metres(2000), gaps: [{ atSec, forSec: 10 }] });
     expect((await race.verdict()).status).toBe('valid');
   });
 

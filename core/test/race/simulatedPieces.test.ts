@@ -80,7 +80,9 @@ test.each([
 test('honest pieces pass through the whole session too, without a warning', async () => {
   await fc.assert(
     fc.asyncProperty(honestAttempts(10, 400), async ({ event, options }) => {
-      const race = beginRace({ event, ...options });
+      // Late frames on both sides lengthen the silence on the phone, and 10 s of that ends a race.
+      const gaps = options.gaps?.map((gap) => ({ ...gap, forSec: Math.min(8, gap.forSec) }));
+      const race = beginRace({ event, ...options, gaps });
       expect(failedChecksOf(await race.verdict())).toEqual([]);
       expect(race.states.filter((state) => 'cannotPass' in state && state.cannotPass)).toEqual([]);
     }),
