@@ -1,5 +1,6 @@
 import { and, eq, gt, isNull, sql } from 'drizzle-orm';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { batches } from '../db/batching';
 import type { Database } from '../db/database';
 import { oauthAccessTokens as tokens } from '../db/schema/oauth';
 import { users } from '../db/schema/users';
@@ -17,20 +18,22 @@ export function bearerHashOf(request: Pick<FastifyRequest, 'headers'>) {
 /** Never cached, so a sign-out or a deletion holds from the next request on every instance. */
 function accountFinder(db: Database) {
   const query = db
-    .select({ authSubject: tokens.userId, userId: users.id, role: users.role })
+    .select({ hash: tokens.token, authSubject: tokens.userId, userId: users.id, role: users.role })
     .from(tokens)
     .leftJoin(users, eq(users.authSubject, tokens.userId))
     .where(
       and(
-        eq(tokens.token, sql.placeholder('hash')),
+        sql`${tokens.token} = any(string_to_array((select ${sql.placeholder('hashes')}::text), ' '))`,
         gt(tokens.expiresAt, sql`now()`),
         isNull(tokens.revoked),
       ),
     )
     .prepare('account_by_token');
+  const shared = batches<Awaited<ReturnType<typeof query.execute>>>();
 
   return async (hash: string): Promise<Account | null> => {
-    const [found] = await query.execute({ hash });
+    const accounts = await shared('all', hash, (all) => query.execute({ hashes: all.join(' ') }));
+    const found = accounts.find((account) => account.hash === hash);
     if (!found) return null;
     const { authSubject, userId, role } = found;
     return { authSubject, viewer: userId ? { userId, isReviewer: role === 'reviewer' } : null };

@@ -1,8 +1,8 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { obstacleTo } from '@erg/core/ladder/reach';
 import { eq } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { Context } from '../../context';
+import { batches } from '../../db/batching';
 import { ladders, type LadderRow } from '../../db/schema/ladders';
 import { invalid, notFound } from '../../http/refusal';
 import type { Viewer } from '../../http/viewer';
@@ -57,10 +57,7 @@ function inReachOf({ lockedUntil, outgoing, rivals }: StoredEntry, now: Date) {
   });
 }
 
-/**
- * Those who ask for the same page in the same turn of the event loop share one query. It starts
- * after they have all asked and nothing is kept from it, so no name is ever stale.
- */
+/** Those who ask for the same page at the same moment share one query. */
 export function standingsReader(context: Context) {
   const everyone = prepareStandings(context.db, false);
   const filtered = prepareStandings(context.db, true);
@@ -96,23 +93,11 @@ export function standingsReader(context: Context) {
     };
   }
 
-  const gathering = new Map<string, { userIds: string[]; read: ReturnType<typeof readShared> }>();
-
-  function gather(key: string, ask: Ask) {
-    const userIds: string[] = [];
-    const read = nextTurn().then(() => {
-      gathering.delete(key);
-      return readShared(ask, userIds);
-    });
-    gathering.set(key, { userIds, read });
-    return { userIds, read };
-  }
-
+  const shared = batches<Awaited<ReturnType<typeof readShared>>>();
   return async ({ userId }: Viewer, ladderId: string, query: Query) => {
-    const key = JSON.stringify([ladderId, query]);
-    const { userIds, read } = gathering.get(key) ?? gather(key, { ladderId, query });
-    userIds.push(userId);
-    const page = (await read)(userId);
+    const samePage = JSON.stringify([ladderId, query]);
+    const pageFor = await shared(samePage, userId, (all) => readShared({ ladderId, query }, all));
+    const page = pageFor(userId);
     if (!page) throw notFound('ladder');
     return page;
   };
