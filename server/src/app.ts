@@ -7,6 +7,7 @@ import { signInRoutes } from './auth/routes';
 import { signOutRoutes } from './auth/signOut';
 import type { Context } from './context';
 import { featureRoutes } from './features';
+import { drainOnClose } from './http/draining';
 import { sendProblem } from './http/errors';
 import { healthRoutes } from './http/health';
 import { loggerOptions, type LogSink } from './http/logging';
@@ -33,7 +34,6 @@ export async function buildApp(context: Context, { logSink, trustedProxies, webD
     requestTimeout: 300_000,
     trustProxy: trustedProxies.length > 0 && trustedProxies,
     frameworkErrors: sendProblem,
-    // While draining, a request on an open connection is answered, and the connection then closed.
     return503OnClosing: false,
   });
   app.setValidatorCompiler(validatorCompiler);
@@ -42,6 +42,7 @@ export async function buildApp(context: Context, { logSink, trustedProxies, webD
   app.setNotFoundHandler(() => {
     throw notFound('address');
   });
+  drainOnClose(app);
   addSecurity(app, context.publicUrl, redirectSourcesFor(context.publicUrl));
   enforceAccess(app, context.db);
 

@@ -29,5 +29,14 @@ export async function openPostgres(url: string, toVersion?: number): Promise<Ope
     keepAliveInitialDelayMillis: 10_000,
   });
   pool.on('error', carryOn).on('connect', (client) => client.on('error', carryOn));
-  return { db: drizzle(pool, DRIZZLE_OPTIONS), close: () => pool.end() };
+
+  const db = drizzle(pool, DRIZZLE_OPTIONS);
+  // drizzle's own never gives back a connection that fails at BEGIN, so outages would drain the pool.
+  db.transaction = async (work, config) => {
+    const client = await pool.connect();
+    return drizzle(client, DRIZZLE_OPTIONS)
+      .transaction(work, config)
+      .finally(() => client.release());
+  };
+  return { db, close: () => pool.end() };
 }

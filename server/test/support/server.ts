@@ -6,7 +6,7 @@ import type { Context, Mailer } from '../../src/context';
 import { runStartUpJobs, runSweeps } from '../../src/jobs';
 import { publicUrlOf, readSettings } from '../../src/settings';
 import { clientFor } from './client';
-import { openTestDatabase } from './database';
+import { openTestDatabase, type TestDatabase } from './database';
 
 /** Stands still until it is moved. */
 function movableClock(start: Date) {
@@ -18,9 +18,20 @@ function movableClock(start: Date) {
   };
 }
 
+interface Options {
+  hasMail?: boolean;
+  environment?: NodeJS.ProcessEnv;
+  /** Closed together with the server. */
+  database?: TestDatabase;
+}
+
 /** The real app on an empty database. Start one for each file, and close it in `afterAll`. */
-export async function startTestServer({ hasMail = true, environment = {} } = {}) {
-  const database = await openTestDatabase();
+export async function startTestServer({
+  hasMail = true,
+  environment = {},
+  ...given
+}: Options = {}) {
+  const database = given.database ?? (await openTestDatabase());
   const { db } = database;
   const clock = movableClock(new Date('2027-03-01T09:00:00Z'));
   const logs: string[] = [];
@@ -46,7 +57,7 @@ export async function startTestServer({ hasMail = true, environment = {} } = {})
   return {
     app,
     db,
-    databaseUrl: database.url,
+    databaseUrl: database.url ?? null,
     context,
     clock,
     logs,

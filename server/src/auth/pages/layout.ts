@@ -18,14 +18,13 @@ export interface Field {
   error?: string;
 }
 
-const emblem = html`<svg viewBox="0 0 64 64" aria-hidden="true">
-  <circle cx="32" cy="32" r="32" fill="#306e6f" />
-  <path
-    d="M24 16v32M40 16v32M24 23h16M24 32h16M24 41h16"
-    stroke="#fff"
-    stroke-width="3.5"
-    stroke-linecap="round"
-  />
+const emblem = html`<svg viewBox="128 128 768 768" aria-hidden="true">
+  <circle cx="512" cy="512" r="384" fill="#306e6f" />
+  <g fill="none" stroke="#fff" stroke-width="52" stroke-linecap="round" stroke-linejoin="round">
+    <path d="M372 700H652" opacity=".55" />
+    <path d="M372 580H652" opacity=".8" />
+    <path d="M372 450 512 324 652 450" />
+  </g>
 </svg>`;
 
 function field({ name, label, autocomplete, hint, value, error }: Field, isFocused: boolean) {

@@ -28,7 +28,7 @@ export function addSignInPages(app: FastifyInstance, { context, provider }: Auth
     visit,
     page: (authorization) => ({
       title: 'Sign in',
-      intro: 'Welcome back to Erg Ladder.',
+      intro: 'Use your Erg Ladder account, or create one.',
       links: [
         { label: 'Create an account', href: addressWith(SIGN_UP_PATH, authorization) },
         { label: 'Forgot your password?', href: addressWith(FORGOT_PATH, authorization) },

@@ -1,5 +1,5 @@
 import { open } from 'node:fs/promises';
-import { createInterface } from 'node:readline';
+import { pipeline } from 'node:stream';
 import { createGunzip } from 'node:zlib';
 import { sql } from 'drizzle-orm';
 import type { Database, OpenDatabase } from '../database';
@@ -10,12 +10,25 @@ import { BACKUP_FORMAT, batchSchema, headerSchema, tablesOf } from './format';
 const notABackup = (file: string) =>
   new Error(`${file} is damaged, or is not an Erg Ladder backup. Nothing was restored.`);
 
+/** Reads only as fast as the lines are used. */
+async function* linesOf(text: AsyncIterable<string>) {
+  let unfinished = '';
+  for await (const chunk of text) {
+    const [first, ...rest] = chunk.split('\n');
+    const lines = [`${unfinished}${first}`, ...rest];
+    unfinished = lines.pop() ?? '';
+    yield* lines;
+  }
+  if (unfinished) yield unfinished;
+}
+
 /** gzip's own length and checksum catch a file that was cut short or altered. */
 async function* recordsOf(file: string): AsyncGenerator<unknown, void> {
   const packed = (await open(file)).createReadStream();
+  // A failure reaches the loop below, so the callback has nothing to do.
+  const text = pipeline(packed, createGunzip(), () => undefined).setEncoding('utf8');
   try {
-    for await (const line of createInterface(packed.compose(createGunzip())))
-      yield JSON.parse(line);
+    for await (const line of linesOf(text)) yield JSON.parse(line);
   } catch {
     throw notABackup(file);
   }

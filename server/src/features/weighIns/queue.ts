@@ -15,7 +15,9 @@ import { sentTo, stateAt } from './validity';
 
 const PAGE_SIZE = 50;
 const NO_DEADLINE = '9999-01-01T00:00:00.000Z';
-const cursorSchema = z.tuple([z.iso.datetime(), z.iso.datetime(), z.uuid()]);
+// PostgreSQL has no year 0.
+const cursorTime = z.iso.datetime().refine((time) => !time.startsWith('0000'));
+const cursorSchema = z.tuple([cursorTime, cursorTime, z.uuid()]);
 
 /**
  * Only Power-to-Weight races in the weigh-in's own scope count. Any other deadline would tell a
