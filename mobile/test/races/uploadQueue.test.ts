@@ -1,5 +1,5 @@
 import { passSeconds } from '../support/fakeTime';
-import { challenge, offline, Phone, practice, RACE_SECONDS, toasts } from './phone';
+import { challenge, offline, Phone, practice, RACE_SECONDS, reconnect, toasts } from './phone';
 
 const problem = (status: number, code = 'fault') =>
   Promise.resolve(Response.json({ code, reason: `Reason for ${status}.` }, { status }));
@@ -61,11 +61,10 @@ test('it backs off to one attempt in two minutes', async () => {
 
 test.each(['reconnecting', 'returning to the app', 'a tap'])('%s retries at once', async (cue) => {
   const { phone, app, id } = await racedOffline();
-  app.onlineManager.setOnline(false);
   app.focusManager.setFocused(false);
   await passSeconds(140, 250);
   phone.answer = null;
-  if (cue === 'reconnecting') app.onlineManager.setOnline(true);
+  if (cue === 'reconnecting') reconnect();
   else if (cue === 'a tap') void app.uploadNow();
   else app.focusManager.setFocused(true);
   await passSeconds(0.2);

@@ -1,4 +1,5 @@
-import { focusManager, onlineManager } from '@tanstack/react-query';
+import { focusManager } from '@tanstack/react-query';
+import { addNetworkStateListener } from 'expo-network';
 import { i18n } from '@/lib/i18n';
 import { eventTitle } from '@/lib/labels';
 import type { StoredRace } from '@/lib/storedRace';
@@ -98,8 +99,10 @@ export function keepUploading() {
     failedRounds = 0;
     void uploadNow();
   };
+  // `onlineManager` starts as online, so after an offline launch it would report no change.
+  const network = addNetworkStateListener(({ isConnected }) => onSignal(isConnected === true));
   const stops = [
-    onlineManager.subscribe(onSignal),
+    () => network.remove(),
     focusManager.subscribe(onSignal),
     storedRaces.subscribe(({ races }, before) => {
       const known = pendingIn(before.races).map(({ id }) => id);
