@@ -71,9 +71,11 @@ test('pairing stops the scan, remembers the monitor and leads to Race, once for 
 });
 
 test('signing in again mid-piece returns to the race', async () => {
-  radio.addMonitor({ serial: '430001111', startAfterMs: 0 });
+  const monitor = radio.addMonitor({ serial: '430001111', startAfterMs: null });
   await open();
   fireEvent.press(await monitorButton('1111'));
+  await screen.findByText('Ready');
+  act(() => monitor.start());
   await waitFor(() => expect(runningRace.getState().race?.state.phase).toBe('racing'));
   await act(() => dropCredentials('expired'));
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(null);
