@@ -10,7 +10,11 @@ export function useRaceUpkeep() {
   const navigator = useNavigator();
   useEffect(keepUploading, [accountId]);
   useEffect(() => {
-    const { race } = runningRace.getState();
-    if (race?.accountId === accountId && !isOver(race.state)) navigator.navigate('Race');
+    // The navigator finishes mounting only after this effect, which is its child's.
+    const timer = setTimeout(() => {
+      const { race } = runningRace.getState();
+      if (race?.accountId === accountId && !isOver(race.state)) navigator.navigate('Race');
+    }, 0);
+    return () => clearTimeout(timer);
   }, [accountId, navigator]);
 }
