@@ -34,7 +34,7 @@ export function authorizationOf({ query }: FastifyRequest, publicUrl: string): A
 }
 
 export const addressWith = (path: string, authorization: Authorization) =>
-  `${path}?${new URLSearchParams(authorization)}`;
+  `${path}?${new URLSearchParams(authorization).toString()}`;
 
 /**
  * The app's redirect address with a code, for a session that was just opened. The session's cookie

@@ -137,7 +137,7 @@ it.each(operations)(
   180_000,
 );
 
-it.each([
+it.each<readonly [string, Record<string, string>]>([
   [`/account/sign-in?${authorizeQuery()}`, { email: 'a@example.com', password: PASSWORD }],
   [`/account/sign-up?${authorizeQuery()}`, { email: 'b@example.com', password: 'short' }],
   [`/account/forgot?${authorizeQuery()}`, { email: 'c@example.com' }],
