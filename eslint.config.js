@@ -95,6 +95,10 @@ export default defineConfig(
     rules: { 'react-native/no-color-literals': 'error', 'react/jsx-no-literals': 'error' },
   },
   {
+    files: ['mobile/**/*.js'],
+    languageOptions: { globals: { __dirname: 'readonly', __filename: 'readonly' } },
+  },
+  {
     files: ['mobile/*.js', 'mobile/test/**', 'mobile/src/lib/crashReports.ts'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
