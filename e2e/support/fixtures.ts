@@ -33,13 +33,13 @@ export async function pickPersona(page: Page, persona: Persona) {
 }
 
 export const test = base.extend<Fixtures>({
-  async demo({ browserName: _ }, use) {
+  async demo({}, use) {
     const demo = await startDemo();
     await use(demo);
     await demo.stop();
   },
 
-  async server({ browserName: _ }, use) {
+  async server({}, use) {
     const DATA_DIR = await mkdtemp(join(tmpdir(), 'erg-ladder-'));
     let running = await runServer('serve', { DATA_DIR });
     const { url } = running;
