@@ -49,17 +49,15 @@ export async function approveWeight(
   const id = randomUUID();
   const now = clock.now();
   const approval = { submittedAt: now, reviewedAt: now, expiresAt: approvalExpiry(now) };
-  await db
-    .insert(weighIns)
-    .values({
-      id,
-      userId: who.profile.id,
-      gymId,
-      weightKg,
-      dayCode: 'AB23',
-      state: 'approved',
-      ...approval,
-    });
+  await db.insert(weighIns).values({
+    id,
+    userId: who.profile.id,
+    gymId,
+    weightKg,
+    dayCode: 'AB23',
+    state: 'approved',
+    ...approval,
+  });
   return { id, ...approval };
 }
 
