@@ -1,12 +1,15 @@
 import { fireEvent } from '@testing-library/react-native';
 import { interceptApi, readAs, renderApp } from './support/renderApp';
 
+// The native switch calls it `value` on iOS and `on` on Android.
+const isOn = ({ props }: { props: Record<string, unknown> }) => props.value ?? props.on;
+
 test('Profile previews both aliases, with the name off', async () => {
   const { profile } = await readAs('athlete', '/api/me');
   const screen = await renderApp({ persona: 'athlete', path: 'profile' });
   expect(await screen.findByText(profile.alias)).toBeOnTheScreen();
   expect(screen.getByText(profile.ptwAlias)).toBeOnTheScreen();
-  expect(screen.getByLabelText('Show my name in public').props.value).toBe(false);
+  expect(isOn(screen.getByLabelText('Show my name in public'))).toBe(false);
   expect(screen.getByText(/independent of the ergometer maker/)).toBeOnTheScreen();
   expect(screen.queryByText('Review queue')).toBeNull();
 });
@@ -25,7 +28,7 @@ test('an account with no profile gets Profile setup, which names what is missing
   fireEvent.press(screen.getByRole('button', { name: 'Save and continue' }));
   expect(await screen.findByText('A display name cannot be blank.')).toBeOnTheScreen();
   expect(screen.getByText(/Enter the year you were born/)).toBeOnTheScreen();
-  expect(screen.getByLabelText('Show my name in public').props.value).toBe(false);
+  expect(isOn(screen.getByLabelText('Show my name in public'))).toBe(false);
 });
 
 test('a failed profile save keeps what was typed', async () => {

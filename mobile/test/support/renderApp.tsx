@@ -11,7 +11,15 @@ export const tokens: Record<Persona, string> = JSON.parse(process.env.DEMO_TOKEN
 
 type Answer = (request: Request) => Response | Promise<Response>;
 
-const network = globalThis.fetch;
+const nodeFetch = globalThis.fetch;
+
+// Compiling a test file can outlast a kept connection, whose next use would then fail.
+function network(...call: Parameters<typeof fetch>) {
+  const request = new Request(...call);
+  request.headers.set('connection', 'close');
+  return nodeFetch(request);
+}
+
 let intercepts: { route: RegExp; answer: Answer }[] = [];
 
 globalThis.fetch = async (input, init) => {

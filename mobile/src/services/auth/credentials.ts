@@ -3,15 +3,13 @@ import { z } from 'zod';
 import { secrets } from '@/lib/secrets';
 import { useSession } from '@/store/session';
 import { ApiProblem } from '../api/problem';
-import { refreshTokens } from './oauth';
+import { refreshTokens, tokensSchema } from './oauth';
 
 const KEY = 'credentials.v1';
 const RENEWAL_TIMEOUT_MS = 15_000;
 
-const credentialsSchema = z.object({
+const credentialsSchema = tokensSchema.extend({
   accountId: z.string(),
-  accessToken: z.string(),
-  refreshToken: z.string().optional(),
   /** Made at sign-in, so that it links no two accounts on one phone. */
   deviceToken: z.string(),
   isDemo: z.boolean(),

@@ -1,4 +1,5 @@
 import { AuthRequest, exchangeCodeAsync, Prompt, refreshAsync } from 'expo-auth-session';
+import { z } from 'zod';
 import { serverUrl } from '@/lib/serverUrl';
 
 const clientId = 'erg-ladder-app';
@@ -8,10 +9,12 @@ export const discovery = {
   tokenEndpoint: `${serverUrl}/api/auth/oauth2/token`,
 };
 
-export interface Tokens {
-  accessToken: string;
-  refreshToken?: string;
-}
+export const tokensSchema = z.object({
+  accessToken: z.string(),
+  refreshToken: z.string().optional(),
+});
+
+export type Tokens = z.infer<typeof tokensSchema>;
 
 /** Always asks for the password, so that a shared phone does not slip into the last account. */
 export const signInRequest = (redirectUri: string) =>
@@ -23,5 +26,6 @@ export const exchangeCode = (code: string, verifier: string, redirectUri: string
     discovery,
   );
 
-export const refreshTokens = (refreshToken: string) =>
-  refreshAsync({ clientId, refreshToken }, discovery);
+/** The library takes any JSON without an `error` for tokens, a proxy's error page included. */
+export const refreshTokens = async (refreshToken: string) =>
+  tokensSchema.parse(await refreshAsync({ clientId, refreshToken }, discovery));
