@@ -2,6 +2,7 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import { DRIZZLE_OPTIONS, type OpenDatabase } from './database';
 import { migrate } from './migrate';
+import { isOutage } from './outage';
 
 // A lost connection fails its own query and is replaced. Unheard, it would end the process.
 const carryOn = () => undefined;
@@ -23,6 +24,8 @@ export async function openPostgres(url: string, toVersion?: number): Promise<Ope
   const pool = new pg.Pool({
     connectionString: url,
     connectionTimeoutMillis: 10_000,
+    // A database that goes silent must not hold every connection for ever.
+    query_timeout: 30_000,
     // An instance that vanishes in mid-transaction must not keep a ladder locked for the others.
     idle_in_transaction_session_timeout: 60_000,
     keepAlive: true,
@@ -34,9 +37,16 @@ export async function openPostgres(url: string, toVersion?: number): Promise<Ope
   // drizzle's own never gives back a connection that fails at BEGIN, so outages would drain the pool.
   db.transaction = async (work, config) => {
     const client = await pool.connect();
-    return drizzle(client, DRIZZLE_OPTIONS)
-      .transaction(work, config)
-      .finally(() => client.release());
+    let isBroken = false;
+    try {
+      return await drizzle(client, DRIZZLE_OPTIONS).transaction(work, config);
+    } catch (error) {
+      // After a timeout the transaction may still be open, so nobody else may have the connection.
+      isBroken = isOutage(error);
+      throw error;
+    } finally {
+      client.release(isBroken);
+    }
   };
   return { db, close: () => pool.end() };
 }

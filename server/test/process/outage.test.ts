@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { connect, createServer, type Socket } from 'node:net';
-import { pipeline } from 'node:stream';
+import { pipeline, Transform } from 'node:stream';
 import getPort from 'get-port';
 import { expect, it, onTestFinished } from 'vitest';
 import { openPostgres } from '../../src/db/postgres';
@@ -12,17 +12,25 @@ import { signInFlow } from '../support/signInFlow';
 import { lastingStorage } from '../support/storage';
 
 /** A way to the test's own database that can be cut and mended. */
-async function cuttableLink() {
+async function cuttableLink({ queryTimeoutMs = 30_000 } = {}) {
   const url = new URL((await lastingStorage()).environment.DATABASE_URL ?? '');
   const target = { host: url.hostname, port: Number(url.port || 5432) };
   const port = await getPort({ host: '127.0.0.1' });
   const sockets = new Set<Socket>();
   let lastWords: string | null = null;
+  let silentFrom: string | null = null;
 
   const relay = createServer((socket) => {
     sockets.add(socket);
     socket.on('data', (bytes) => lastWords && bytes.includes(lastWords) && socket.destroy());
-    pipeline(socket, connect(target), socket, () => sockets.delete(socket));
+    let isSilent = false;
+    const unlessSilent = new Transform({
+      transform(bytes: Buffer, _encoding, pass) {
+        isSilent ||= silentFrom !== null && bytes.includes(silentFrom);
+        pass(null, isSilent ? undefined : bytes);
+      },
+    });
+    pipeline(socket, unlessSilent, connect(target), socket, () => sockets.delete(socket));
   });
   function cut() {
     relay.close();
@@ -33,9 +41,17 @@ async function cuttableLink() {
   onTestFinished(cut);
 
   url.host = `127.0.0.1:${port}`;
+  url.searchParams.set('query_timeout', String(queryTimeoutMs));
   const server = await startTestServer({ database: await openPostgres(url.href) });
   onTestFinished(server.close);
-  return { server, cut, mend, dropAt: (words: string | null) => void (lastWords = words) };
+  return {
+    server,
+    cut,
+    mend,
+    dropAt: (words: string | null) => void (lastWords = words),
+    /** A connection that sends these words stays open, and passes nothing on ever again. */
+    silenceAt: (words: string | null) => void (silentFrom = words),
+  };
 }
 
 it.runIf(isPostgres)('answers 503 while the database is gone, and recovers by itself', async () => {
@@ -74,6 +90,19 @@ it.runIf(isPostgres).for(['begin', 'update "users"', 'commit'])(
       expect(await athlete.refusal(updateProfile, change)).toMatchObject({ status: 503 });
     }
     dropAt(null);
+    expect(await athlete.call(updateProfile, change)).toMatchObject({ displayName: 'Kim' });
+  },
+);
+
+it.runIf(isPostgres).for(['rate_counts', 'update "users"'])(
+  'answers 503 when the database goes silent at %s, and leaves that connection behind',
+  async (words) => {
+    const { server, silenceAt } = await cuttableLink({ queryTimeoutMs: 3000 });
+    const athlete = await newCompetitor(server);
+    const change = { body: { displayName: 'Kim' } };
+    silenceAt(words);
+    expect(await athlete.refusal(updateProfile, change)).toMatchObject({ status: 503 });
+    silenceAt(null);
     expect(await athlete.call(updateProfile, change)).toMatchObject({ displayName: 'Kim' });
   },
 );
