@@ -1,3 +1,6 @@
+import { UTCDateMini } from '@date-fns/utc/date/mini';
+import { getYear } from 'date-fns';
+
 export const AGE_GROUPS = ['under19', '19-29', '30-39', '40-49', '50-59', '60-69', '70+'] as const;
 export type AgeGroup = (typeof AGE_GROUPS)[number];
 
@@ -11,7 +14,10 @@ const AGES: Record<AgeGroup, { youngest: number; oldest: number }> = {
   '70+': { youngest: 70, oldest: 999 },
 };
 
-export const ageOf = (birthYear: number, now: Date) => now.getUTCFullYear() - birthYear;
+/** In UTC, so that every phone and server changes an athlete's age at the same moment. */
+export const yearOf = (now: Date) => getYear(new UTCDateMini(now));
+
+export const ageOf = (birthYear: number, now: Date) => yearOf(now) - birthYear;
 
 export function ageGroupOf(birthYear: number, now: Date): AgeGroup {
   const age = ageOf(birthYear, now);
@@ -19,6 +25,6 @@ export function ageGroupOf(birthYear: number, now: Date): AgeGroup {
 }
 
 export function birthYearsOf(group: AgeGroup, now: Date) {
-  const year = now.getUTCFullYear();
+  const year = yearOf(now);
   return { earliest: year - AGES[group].oldest, latest: year - AGES[group].youngest };
 }

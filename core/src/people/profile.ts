@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { ageOf } from '../ladder/ageGroup';
+import { ageOf, yearOf } from '../ladder/ageGroup';
 import { looksLikeAlias } from './lookAlike';
 import { typedLine } from './text';
 
@@ -24,6 +24,6 @@ export type ProfileInput = z.infer<typeof profileInputSchema>;
 export function birthYearProblem(birthYear: number, now: Date): string | null {
   const age = ageOf(birthYear, now);
   if (age >= YOUNGEST && age <= OLDEST) return null;
-  const year = now.getUTCFullYear();
+  const year = yearOf(now);
   return `Enter a birth year from ${year - OLDEST} to ${year - YOUNGEST}.`;
 }

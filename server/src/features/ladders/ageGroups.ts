@@ -1,4 +1,4 @@
-import { AGE_GROUPS, birthYearsOf } from '@erg/core/ladder/ageGroup';
+import { AGE_GROUPS, birthYearsOf, yearOf } from '@erg/core/ladder/ageGroup';
 import { and, between, eq, ne } from 'drizzle-orm';
 import { ladderEntries, ladders } from '../../db/schema/ladders';
 import { users } from '../../db/schema/users';
@@ -6,7 +6,7 @@ import type { LockedLadder } from './lock';
 
 /** On a ladder's first use in a new year, moves those who have aged into their new group. */
 export async function regroupAges({ tx, ladder, now }: LockedLadder) {
-  const year = now.getUTCFullYear();
+  const year = yearOf(now);
   if (ladder.ageGroupYear >= year) return;
   for (const ageGroup of AGE_GROUPS) {
     const { earliest, latest } = birthYearsOf(ageGroup, now);

@@ -1,3 +1,4 @@
+import { yearOf } from '@erg/core/ladder/ageGroup';
 import { LADDER_TYPES, type LadderType } from '@erg/core/ladder/vocabulary';
 import { STANDARD_EVENTS, type RaceEvent } from '@erg/core/race/event';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
@@ -20,7 +21,7 @@ function insertMissing({ db, clock }: Context, gymId: string | null, kinds: Ladd
   const common = { gymId, isPrivate: gymId !== null, createdAt };
   return db
     .insert(ladders)
-    .values(kinds.map((kind) => ({ ...kind, ...common, ageGroupYear: createdAt.getUTCFullYear() })))
+    .values(kinds.map((kind) => ({ ...kind, ...common, ageGroupYear: yearOf(createdAt) })))
     .onConflictDoNothing()
     .returning({ id: ladders.id });
 }
