@@ -6,7 +6,7 @@ import { redirectSourcesFor } from './auth/redirects';
 import { signInRoutes } from './auth/routes';
 import { signOutRoutes } from './auth/signOut';
 import type { Context } from './context';
-import { featureRoutes } from './features';
+import { featureRoutes } from './features/routes';
 import { drainOnClose } from './http/draining';
 import { sendProblem } from './http/errors';
 import { healthRoutes } from './http/health';

@@ -1,14 +1,32 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { FastifyBaseLogger } from 'fastify';
+import { deleteExpiredCredentials } from './auth/expiry';
 import type { Context } from './context';
-import { startUpJobs, sweeps } from './features';
+import { forgetOldTries } from './features/gyms/codeTries';
+import { createPublicLadders } from './features/ladders/catalogue';
+import { settleLadders } from './features/ladders/lock';
+import { forgetOldNotifications } from './features/notifications/notify';
+import { tidyWeighIns } from './features/weighIns/tidy';
 
+const TIDYING = [tidyWeighIns, forgetOldTries, forgetOldNotifications, deleteExpiredCredentials];
+
+/** Skips a ladder that is locked, because whoever holds the lock has settled it. */
+export const settleDeadlines = (context: Context) =>
+  settleLadders(context, undefined, { skipLocked: true });
+
+/** Deletes what has served its time. It scans whole tables, and no answer waits for it. */
+export async function tidy(context: Context) {
+  for (const job of TIDYING) await job(context);
+}
+
+/** Does all that has fallen due. */
 export async function runSweeps(context: Context) {
-  for (const sweep of sweeps) await sweep(context);
+  await settleDeadlines(context);
+  await tidy(context);
 }
 
 export async function runStartUpJobs(context: Context) {
-  for (const job of startUpJobs) await job(context);
+  await createPublicLadders(context);
   await runSweeps(context);
 }
 

@@ -1,15 +1,14 @@
 import type { FastifyInstance } from 'fastify';
 import getPort from 'get-port';
 import { buildApp } from './app';
-import { deleteExpiredCredentials } from './auth/expiry';
 import type { Clock, Context } from './context';
 import type { OpenDatabase } from './db/database';
 import type { LogSink } from './http/logging';
-import { repeat, runStartUpJobs, runSweeps } from './jobs';
+import { repeat, runStartUpJobs, settleDeadlines, tidy } from './jobs';
 import { mailerFor } from './mailer';
 import { publicUrlOf, type Settings } from './settings';
 
-const SWEEP_EVERY_MS = 5000;
+const SETTLE_EVERY_MS = 5000;
 const TIDY_EVERY_MS = 10 * 60_000;
 
 interface ServerParts {
@@ -36,10 +35,9 @@ export async function startServer(parts: ServerParts) {
   await runStartUpJobs(context);
   await parts.prepare?.(app, context);
   await app.listen({ host, port });
-  const tidy = () => deleteExpiredCredentials(database.db).then(database.maintain);
   const stopJobs = [
-    repeat(SWEEP_EVERY_MS, () => runSweeps(context), app.log),
-    repeat(TIDY_EVERY_MS, tidy, app.log),
+    repeat(SETTLE_EVERY_MS, () => settleDeadlines(context), app.log),
+    repeat(TIDY_EVERY_MS, () => tidy(context).then(database.maintain), app.log),
   ];
 
   /** Lets running requests and jobs finish first. */

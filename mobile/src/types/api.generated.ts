@@ -1972,7 +1972,7 @@ export interface paths {
             path?: never;
             cookie?: never;
         };
-        /** Waiting weigh-ins, nearest race deadline first, or current approvals */
+        /** Waiting weigh-ins, nearest race deadline first, or current approvals, newest first */
         get: {
             parameters: {
                 query?: {

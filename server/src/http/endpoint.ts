@@ -11,6 +11,8 @@ export const problemSchema = z
 
 export const instant = z.iso.datetime();
 export const idParams = z.object({ id: z.uuid() });
+/** Picks whose review work is meant: one gym's, or without `gymId` the platform's. */
+export const scopeQuerySchema = z.object({ gymId: z.uuid().optional() });
 export const done = z.object({ done: z.literal(true) }).meta({ id: 'Done' });
 
 interface Schemas {

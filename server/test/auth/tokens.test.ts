@@ -78,7 +78,7 @@ describe('refreshing', () => {
       await db.update(table).set({ expiresAt: subHours(new Date(), 2) });
     }
     expect(await flow.isSignedIn(tokens)).toBe(false);
-    await deleteExpiredCredentials(db);
+    await deleteExpiredCredentials(server.context);
     expect([await db.$count(oauthAccessTokens), await db.$count(authSessions)]).toEqual([0, 0]);
     expect(await flow.isSignedIn(await renew(tokens))).toBe(true);
   });

@@ -7,7 +7,7 @@ import type { Context } from '../../src/context';
 import { openPostgres } from '../../src/db/postgres';
 import { notifications } from '../../src/db/schema/notifications';
 import { createChallenge } from '../../src/features/challenges/endpoints';
-import { sweepChallenges } from '../../src/features/challenges/sweep';
+import { settleDeadlines } from '../../src/jobs';
 import { joinLadder } from '../../src/features/ladders/endpoints';
 import { deleteAccount, updateProfile } from '../../src/features/profile/endpoints';
 import { readSettings } from '../../src/settings';
@@ -33,7 +33,7 @@ describe.skipIf(!isPostgres)('two instances on one PostgreSQL', () => {
   });
 
   const seats = Array.from({ length: CLIENTS }, (_, index) => index + 1);
-  const sweepBoth = () => Promise.all([server.sweep(), sweepChallenges(context)]);
+  const sweepBoth = () => Promise.all([server.sweep(), settleDeadlines(context)]);
   const clientAt = (field: Field, seat: number) =>
     clientFor(seat % 2 ? server.app : secondApp, field.athlete(seat).token);
 

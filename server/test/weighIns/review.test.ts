@@ -1,3 +1,4 @@
+import { addHours } from 'date-fns';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { weighIns } from '../../src/db/schema/weighIns';
 import { leaveGym, removeMember } from '../../src/features/gyms/endpoints';
@@ -128,18 +129,42 @@ describe('the queue', () => {
   it('skips nobody when earlier pages are decided in the meantime', async () => {
     const userId = (await newCompetitor(server)).profile.id;
     const row = { userId, weightKg: 70, dayCode: 'AB23', submittedAt: server.clock.now() };
-    const rows = Array.from({ length: 53 }, () => ({ ...row, state: 'submitted' as const }));
+    const rows = Array.from({ length: 23 }, () => ({ ...row, state: 'submitted' as const }));
     await server.db.insert(weighIns).values(rows);
     const first = await reviewer.call(listWeighInsForReview);
     for (const each of first.items.slice(0, 2)) await reviewer.call(approveWeighIn, byId(each));
     const second = await reviewer.call(listWeighInsForReview, {
       query: { cursor: first.nextCursor ?? '' },
     });
-    expect(new Set([...first.items, ...second.items].map(({ id }) => id)).size).toBe(53);
+    expect(new Set([...first.items, ...second.items].map(({ id }) => id)).size).toBe(23);
     expect(second).toMatchObject({ items: { length: 3 }, nextCursor: null });
     expect(
       await reviewer.refusal(listWeighInsForReview, { query: { cursor: 'page2' } }),
     ).toMatchObject({ status: 400 });
+  });
+
+  it('lists current approvals newest first, across pages', async () => {
+    const userId = (await newCompetitor(server)).profile.id;
+    const now = server.clock.now();
+    const row = { userId, weightKg: 70, dayCode: 'AB23', submittedAt: now };
+    // In pairs that expire together, of which the first pair is already over.
+    const expiries = Array.from({ length: 25 }, (_, index) => addHours(now, index >> 1));
+    await server.db
+      .insert(weighIns)
+      .values(expiries.map((expiresAt) => ({ ...row, state: 'approved' as const, expiresAt })));
+    const query = { state: 'approved' };
+    const first = await reviewer.call(listWeighInsForReview, { query });
+    const second = await reviewer.call(listWeighInsForReview, {
+      query: { ...query, cursor: first.nextCursor ?? '' },
+    });
+    const items = [...first.items, ...second.items];
+    expect(items.map(({ expiresAt }) => expiresAt)).toEqual(
+      expiries
+        .slice(2)
+        .reverse()
+        .map((expiry) => expiry.toISOString()),
+    );
+    expect(new Set(items.map(({ id }) => id)).size).toBe(23);
   });
 });
 

@@ -26,6 +26,9 @@ export const weighIns = pgTable(
     index()
       .on(t.gymId, t.state)
       .where(sql`state in ('submitted', 'approved')`),
+    index()
+      .on(t.expiresAt, t.id)
+      .where(sql`state = 'approved'`),
   ],
 );
 

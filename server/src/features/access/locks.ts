@@ -4,8 +4,8 @@ import { gyms } from '../../db/schema/gyms';
 import { users } from '../../db/schema/users';
 import { notFound } from '../../http/refusal';
 
-// Locks are taken in one order: athlete, gyms, ladders. "No key update" lets work under a ladder's
-// lock still insert rows that refer to a locked athlete or gym.
+// Locks are taken in one order, so that none deadlock: athlete, gyms, ladders. "No key update" lets
+// work under a ladder's lock still insert rows that refer to a locked athlete or gym.
 
 export const lockAthletes = (tx: Database, where: SQL) =>
   tx.select().from(users).where(where).for('no key update');

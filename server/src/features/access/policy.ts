@@ -6,6 +6,7 @@ import { ladders } from '../../db/schema/ladders';
 import { weighIns } from '../../db/schema/weighIns';
 import { forbidden, notFound } from '../../http/refusal';
 import type { Viewer } from '../../http/viewer';
+import { excludes, involves } from '../challenges/conditions';
 import { hasAdminBesides, isAdminOf, isMemberOf } from './membership';
 
 // Who may see or decide what. Each rule is a query condition, so that lists and single reads agree.
@@ -19,10 +20,13 @@ export const judgesScope = (viewer: Viewer, gymId: SQLWrapper) =>
   sql<boolean>`(case when ${gymId} is null then ${viewer.isReviewer}::boolean
     else ${isAdminOf(viewer.userId, gymId)} end)`;
 
+/** A condition on `challenges` joined to `ladders`: whoever leaves a gym loses sight of theirs. */
+export const isOwnChallenge = (viewer: Viewer) =>
+  and(involves(viewer.userId), maySeeLadder(viewer));
+
 /** A condition on `challenges` joined to `ladders`. */
 export const mayJudgeDispute = (viewer: Viewer) =>
-  sql<boolean>`(${challenges.challengerId} is distinct from ${viewer.userId}
-    and ${challenges.targetId} is distinct from ${viewer.userId}
+  sql<boolean>`(${excludes(viewer.userId)}
     and (${judgesScope(viewer, ladders.gymId)} or (${viewer.isReviewer}::boolean
       and not ${hasAdminBesides(ladders.gymId, challenges.challengerId, challenges.targetId)})))`;
 

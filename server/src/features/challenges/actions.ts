@@ -9,13 +9,13 @@ import { challenges } from '../../db/schema/challenges';
 import { ladderEntries } from '../../db/schema/ladders';
 import { conflict, forbidden, notFound } from '../../http/refusal';
 import type { Viewer } from '../../http/viewer';
-import { requireVisibleLadder } from '../access/policy';
+import { isOwnChallenge, requireVisibleLadder } from '../access/policy';
 import { changeLadder, type LockedLadder } from '../ladders/lock';
 import { activeEntry, activeEntryOf, type ActiveEntry } from '../ladders/ranks';
 import { notify } from '../notifications/notify';
 import { changeChallenge } from './change';
 import { closeChallenge, recordStep } from './closing';
-import { isOwnChallenge, isStillOpen } from './conditions';
+import { isStillOpen } from './conditions';
 
 const BLOCK_REASONS: Record<ChallengeBlock, string> = {
   alreadyOpen: 'You already have an open challenge on this ladder.',

@@ -1,10 +1,9 @@
 import { CHALLENGE_STATES, RULINGS, SIDES, TIMELINE_STEPS } from '@erg/core/ladder/vocabulary';
 import { z } from 'zod';
 import { endpoint, idParams, instant } from '../../http/endpoint';
-import { pageOf } from '../../http/paging';
+import { idCursorSchema, pageOf } from '../../http/paging';
 import { ladderSummarySchema } from '../ladders/endpoints';
 import { ownResultSchema, sharedResultSchema } from '../results/endpoints';
-import { idCursorSchema } from '../results/pages';
 
 const partySchema = z
   .object({

@@ -3,12 +3,13 @@ import type { Context } from '../../context';
 import { challenges, challengeSteps } from '../../db/schema/challenges';
 import { ladders } from '../../db/schema/ladders';
 import { raceResults } from '../../db/schema/results';
+import { PAGE_SIZE, pageFrom } from '../../http/paging';
 import { notFound } from '../../http/refusal';
 import type { Viewer } from '../../http/viewer';
+import { isOwnChallenge } from '../access/policy';
 import { settleLadders } from '../ladders/lock';
-import { PAGE_SIZE, pageFrom } from '../results/pages';
 import { requireChallenge } from './change';
-import { involves, isOwnChallenge, isStillOpen } from './conditions';
+import { involves, isStillOpen } from './conditions';
 import { selectWithParties, type ChallengeWithParties } from './parties';
 import { challengeOf } from './view';
 

@@ -1,8 +1,7 @@
 import { RULINGS, SIDES } from '@erg/core/ladder/vocabulary';
 import { reasonSchema } from '@erg/core/people/text';
 import { z } from 'zod';
-import { done, endpoint, idParams } from '../../http/endpoint';
-import { scopeQuerySchema } from '../../http/paging';
+import { done, endpoint, idParams, scopeQuerySchema } from '../../http/endpoint';
 import { challengeSchema, disputeSchema } from '../challenges/endpoints';
 import { ladderSummarySchema } from '../ladders/endpoints';
 import { judgedResultSchema } from '../results/endpoints';

@@ -4,9 +4,9 @@ import type { Context } from '../../context';
 import { challenges, disputes } from '../../db/schema/challenges';
 import { conflict } from '../../http/refusal';
 import type { Viewer } from '../../http/viewer';
+import { isOwnChallenge } from '../access/policy';
 import { changeChallenge } from '../challenges/change';
 import { recordStep, sideOf } from '../challenges/closing';
-import { isOwnChallenge } from '../challenges/conditions';
 import { notify } from '../notifications/notify';
 
 /** The result stands until a judge rules. */

@@ -1,5 +1,6 @@
 import { differenceInMinutes, subHours } from 'date-fns';
 import { and, count, eq, gt, lte, min } from 'drizzle-orm';
+import type { Context } from '../../context';
 import type { Database } from '../../db/database';
 import { wrongCodeTries } from '../../db/schema/gyms';
 import { Refusal } from '../../http/refusal';
@@ -23,6 +24,6 @@ export async function countWrongTry(tx: Database, userId: string, now: Date) {
   await tx.insert(wrongCodeTries).values({ userId, triedAt: now });
 }
 
-export async function forgetOldTries(db: Database, now: Date) {
-  await db.delete(wrongCodeTries).where(lte(wrongCodeTries.triedAt, windowStart(now)));
+export async function forgetOldTries({ db, clock }: Context) {
+  await db.delete(wrongCodeTries).where(lte(wrongCodeTries.triedAt, windowStart(clock.now())));
 }

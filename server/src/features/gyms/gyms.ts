@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { INVITE_CODE_LENGTH } from '@erg/core/people/codes';
 import { and, eq, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
@@ -44,7 +45,7 @@ async function unusedInviteCode(tx: Database): Promise<string> {
 
 export function foundGym({ db, clock }: Context, viewer: Viewer, name: string) {
   const { userId } = viewer;
-  const id = crypto.randomUUID();
+  const id = randomUUID();
   return db.transaction(async (tx) => {
     await lockAthlete(tx, userId);
     const now = clock.now();

@@ -1,14 +1,13 @@
-import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Clock, Context } from '../../context';
 import type { Database } from '../../db/database';
 import { challenges } from '../../db/schema/challenges';
 import { ladderEntries, ladders, type LadderRow } from '../../db/schema/ladders';
 import { users } from '../../db/schema/users';
 import { notFound, Refusal } from '../../http/refusal';
+import { lockAthletes } from '../access/locks';
 import { settleOverdue } from '../challenges/closing';
 import { regroupAges } from './ageGroups';
-
-// Locks are taken in one order, so that none deadlock: user, gym, then ladders by id.
 
 /** A ladder that this transaction alone may change, with nothing on it overdue at `now`. */
 export interface LockedLadder {
@@ -39,15 +38,16 @@ export async function lockLadders(
   return locked;
 }
 
+/** A condition on `ladders`: the athlete is on it, or once was. */
+export const wasEnteredBy = (userId: string) =>
+  sql`${ladders.id} in (select ${ladderEntries.ladderId} from ${ladderEntries}
+    where ${ladderEntries.userId} = ${userId})`;
+
 /** Every ladder the athlete has ever entered. Holding their row keeps them from entering more. */
 export async function lockLaddersOf(tx: Database, clock: Clock, userId: string, gymId?: string) {
-  await tx.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('no key update');
-  const entered = tx
-    .select({ id: ladderEntries.ladderId })
-    .from(ladderEntries)
-    .where(eq(ladderEntries.userId, userId));
+  await lockAthletes(tx, eq(users.id, userId));
   const inGym = gymId === undefined ? undefined : eq(ladders.gymId, gymId);
-  return lockLadders(tx, clock, and(inArray(ladders.id, entered), inGym));
+  return lockLadders(tx, clock, and(wasEnteredBy(userId), inGym));
 }
 
 /** Runs one change under the ladder's lock. A refusal undoes the change but not the settling. */

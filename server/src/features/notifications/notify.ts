@@ -1,6 +1,7 @@
 import type { NotificationKind } from '@erg/core/people/notifications';
 import { subDays } from 'date-fns';
 import { lte } from 'drizzle-orm';
+import type { Context } from '../../context';
 import type { Database } from '../../db/database';
 import { notifications } from '../../db/schema/notifications';
 
@@ -19,6 +20,8 @@ export async function notify(tx: Database, { kind, to, challengeId, at }: Notice
   if (rows.length > 0) await tx.insert(notifications).values(rows);
 }
 
-export async function forgetOldNotifications(db: Database, now: Date) {
-  await db.delete(notifications).where(lte(notifications.createdAt, subDays(now, KEPT_DAYS)));
+export async function forgetOldNotifications({ db, clock }: Context) {
+  await db
+    .delete(notifications)
+    .where(lte(notifications.createdAt, subDays(clock.now(), KEPT_DAYS)));
 }

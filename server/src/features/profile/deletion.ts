@@ -13,7 +13,7 @@ import { isMemberOf } from '../access/membership';
 import { involves } from '../challenges/conditions';
 import { passOnOrClose } from '../gyms/leaving';
 import { withdraw } from '../ladders/entries';
-import { lockLadders } from '../ladders/lock';
+import { lockLadders, wasEnteredBy } from '../ladders/lock';
 
 /** What opponents keep is the outcome, with no words by or about the person. */
 async function scrubChallenges(tx: Database, userId: string) {
@@ -46,11 +46,7 @@ async function scrubPassedEntries(tx: Database, userId: string) {
 async function releaseAthlete(tx: Database, clock: Clock, userId: string) {
   const joined = await lockGyms(tx, isMemberOf(userId, gyms.id));
   const ownedIds = joined.filter((gym) => gym.ownerUserId === userId).map((gym) => gym.id);
-  const entered = tx
-    .select({ id: ladderEntries.ladderId })
-    .from(ladderEntries)
-    .where(eq(ladderEntries.userId, userId));
-  await lockLadders(tx, clock, or(inArray(ladders.id, entered), inArray(ladders.gymId, ownedIds)));
+  await lockLadders(tx, clock, or(wasEnteredBy(userId), inArray(ladders.gymId, ownedIds)));
   await withdraw(tx, clock, { userId, openChallenges: 'void' });
   for (const gymId of ownedIds) await passOnOrClose(tx, gymId, userId);
   await scrubChallenges(tx, userId);

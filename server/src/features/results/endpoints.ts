@@ -3,10 +3,9 @@ import { reasonSchema } from '@erg/core/people/text';
 import { packedPieceSchema } from '@erg/core/race/packedPiece';
 import { checkOutcomeSchema, figuresSchema, verdictSchema } from '@erg/core/race/verdict';
 import { z } from 'zod';
-import { done, endpoint, idParams, instant } from '../../http/endpoint';
-import { pageOf, scopeQuerySchema } from '../../http/paging';
+import { done, endpoint, idParams, instant, scopeQuerySchema } from '../../http/endpoint';
+import { idCursorSchema, pageOf } from '../../http/paging';
 import { ladderSummarySchema } from '../ladders/endpoints';
-import { idCursorSchema } from './pages';
 
 /** What an opponent may know of a piece. `figures` is null on a Power-to-Weight ladder. */
 export const sharedResultSchema = z

@@ -4,11 +4,11 @@ import { gyms } from '../../db/schema/gyms';
 import { ladders } from '../../db/schema/ladders';
 import { raceResults, raceSamples } from '../../db/schema/results';
 import { weighIns } from '../../db/schema/weighIns';
+import { PAGE_SIZE, pageFrom } from '../../http/paging';
 import { notFound } from '../../http/refusal';
 import type { Viewer } from '../../http/viewer';
 import { maySeeLadder } from '../access/policy';
 import { gymLabel, ladderSummaryOf } from '../ladders/summary';
-import { PAGE_SIZE, pageFrom } from './pages';
 import { expandPiece } from './samples';
 import { ownResultOf } from './views';
 

@@ -6,6 +6,7 @@ import { ladders } from '../../db/schema/ladders';
 import { raceResults } from '../../db/schema/results';
 import { users } from '../../db/schema/users';
 import { weighIns } from '../../db/schema/weighIns';
+import { PAGE_SIZE, pageFrom } from '../../http/paging';
 import { notFound } from '../../http/refusal';
 import type { Viewer } from '../../http/viewer';
 import { isMemberOf } from '../access/membership';
@@ -13,7 +14,6 @@ import { mayReadWeighIn, requireJudge } from '../access/policy';
 import { excludes } from '../challenges/conditions';
 import { nameOnLadder } from '../ladders/names';
 import { gymLabel, ladderSummaryOf } from '../ladders/summary';
-import { PAGE_SIZE, pageFrom } from './pages';
 import { judgedResultOf } from './views';
 
 /** A judge who may read the weigh-in learns nothing new from the figures. */

@@ -2,8 +2,8 @@ import { dayCodeSchema } from '@erg/core/people/codes';
 import { reasonSchema } from '@erg/core/people/text';
 import { WEIGH_IN_STATES, weightKgSchema } from '@erg/core/weight/weight';
 import { z } from 'zod';
-import { done, endpoint, idParams, instant } from '../../http/endpoint';
-import { pageOf, pageQuerySchema, scopeQuerySchema } from '../../http/paging';
+import { done, endpoint, idParams, instant, scopeQuerySchema } from '../../http/endpoint';
+import { pageOf, pageQuerySchema } from '../../http/paging';
 
 export const ownWeighInSchema = z
   .object({
@@ -83,7 +83,7 @@ export const readWeighInPhoto = endpoint('GET', '/weigh-ins/:id/photo', {
 });
 
 export const listWeighInsForReview = endpoint('GET', '/review/weigh-ins', {
-  summary: 'Waiting weigh-ins, nearest race deadline first, or current approvals',
+  summary: 'Waiting weigh-ins, nearest race deadline first, or current approvals, newest first',
   querystring: scopeQuerySchema.extend({
     ...pageQuerySchema.shape,
     state: z.enum(['submitted', 'approved']).default('submitted'),

@@ -1,5 +1,5 @@
 import { shownName } from '@erg/core/people/shownName';
-import { and, eq, gt, sql, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, gt, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
@@ -7,17 +7,16 @@ import { challenges } from '../../db/schema/challenges';
 import { ladders } from '../../db/schema/ladders';
 import { users } from '../../db/schema/users';
 import { weighIns } from '../../db/schema/weighIns';
+import { PAGE_SIZE, pageFrom, UNKNOWN_CURSOR } from '../../http/paging';
 import { invalid } from '../../http/refusal';
 import type { Viewer } from '../../http/viewer';
 import { mayReviewWeighIn, requireJudge } from '../access/policy';
 import type { listWeighInsForReview } from './endpoints';
 import { sentTo, stateAt } from './validity';
 
-const PAGE_SIZE = 50;
 const NO_DEADLINE = '9999-01-01T00:00:00.000Z';
 // PostgreSQL has no year 0.
 const cursorTime = z.iso.datetime().refine((time) => !time.startsWith('0000'));
-const cursorSchema = z.tuple([cursorTime, cursorTime, z.uuid()]);
 
 /**
  * Only Power-to-Weight races in the weigh-in's own scope count. Any other deadline would tell a
@@ -30,10 +29,13 @@ const nextRaceBy = (now: Date) =>
       and ${challenges.state} = 'accepted' and ${gt(challenges.raceBy, now)}
       and ${ladders.type} = 'ptw' and ${ladders.gymId} is not distinct from ${weighIns.gymId})`;
 
-const queueOrder = (now: Date) =>
-  sql`coalesce(${nextRaceBy(now)}, ${NO_DEADLINE}), ${weighIns.submittedAt}, ${weighIns.id}`;
-
-export async function queuedWeighIns(db: Database, viewer: Viewer, now: Date, where?: SQL) {
+export async function queuedWeighIns(
+  db: Database,
+  viewer: Viewer,
+  now: Date,
+  where: SQL | undefined,
+  order: SQL[] = [],
+) {
   const rows = await db
     .select({
       weighIn: weighIns,
@@ -43,7 +45,7 @@ export async function queuedWeighIns(db: Database, viewer: Viewer, now: Date, wh
     .from(weighIns)
     .innerJoin(users, eq(users.id, weighIns.userId))
     .where(and(mayReviewWeighIn(viewer), where))
-    .orderBy(queueOrder(now))
+    .orderBy(...order)
     .limit(PAGE_SIZE + 1);
   return rows.map(({ weighIn, athlete, raceBy }) => ({
     id: weighIn.id,
@@ -60,11 +62,27 @@ export async function queuedWeighIns(db: Database, viewer: Viewer, now: Date, wh
   }));
 }
 
-function after(cursor: string, now: Date) {
-  const position = cursorSchema.safeParse(cursor.split('_'));
-  if (!position.success) throw invalid('That page cursor is not one the server gave out.');
-  return sql`(${queueOrder(now)}) > ${position.data}`;
-}
+type Queued = Awaited<ReturnType<typeof queuedWeighIns>>[number];
+
+/** A cursor holds the last item's sort keys, since that item may be decided before the next page. */
+const listsAt = (now: Date) => ({
+  submitted: {
+    listed: eq(weighIns.state, 'submitted'),
+    keys: [sql`coalesce(${nextRaceBy(now)}, ${NO_DEADLINE})`, weighIns.submittedAt, weighIns.id],
+    direction: asc,
+    beyond: sql`>`,
+    cursorSchema: z.tuple([cursorTime, cursorTime, z.uuid()]),
+    keysOf: (item: Queued) => [item.nextRaceBy ?? NO_DEADLINE, item.submittedAt, item.id],
+  },
+  approved: {
+    listed: and(eq(weighIns.state, 'approved'), gt(weighIns.expiresAt, now)),
+    keys: [weighIns.expiresAt, weighIns.id],
+    direction: desc,
+    beyond: sql`<`,
+    cursorSchema: z.tuple([cursorTime, z.uuid()]),
+    keysOf: (item: Queued) => [item.expiresAt, item.id],
+  },
+});
 
 export async function reviewQueue(
   { db, clock }: Context,
@@ -73,19 +91,11 @@ export async function reviewQueue(
 ) {
   await requireJudge(db, viewer, gymId ?? null);
   const now = clock.now();
-  const found = await queuedWeighIns(
-    db,
-    viewer,
-    now,
-    and(
-      sentTo(gymId ?? null),
-      eq(weighIns.state, state),
-      state === 'approved' ? gt(weighIns.expiresAt, now) : undefined,
-      cursor ? after(cursor, now) : undefined,
-    ),
-  );
-  const items = found.slice(0, PAGE_SIZE);
-  const last = found.length > PAGE_SIZE ? items.at(-1) : undefined;
-  const position = last && [last.nextRaceBy ?? NO_DEADLINE, last.submittedAt, last.id];
-  return { items, nextCursor: position?.join('_') ?? null };
+  const { listed, keys, direction, beyond, cursorSchema, keysOf } = listsAt(now)[state];
+  const position = cursor ? cursorSchema.safeParse(cursor.split('_')) : undefined;
+  if (position?.error) throw invalid(UNKNOWN_CURSOR);
+  const isLater = position && sql`${keys} ${beyond} ${position.data}`;
+  const where = and(sentTo(gymId ?? null), listed, isLater);
+  const found = await queuedWeighIns(db, viewer, now, where, keys.map(direction));
+  return pageFrom(found, (item) => keysOf(item).join('_'));
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { DAY_CODE_LENGTH } from '@erg/core/people/codes';
 import { dayCodeExpiry } from '@erg/core/weight/periods';
 import { and, eq, gt } from 'drizzle-orm';
@@ -68,7 +69,7 @@ export async function submit({ db, clock }: Context, viewer: Viewer, sent: Submi
     await lockAthlete(tx, userId);
     if (gymId) await lockGym(tx, gymId);
     await requireSendable(tx, viewer, sent, now);
-    const id = crypto.randomUUID();
+    const id = randomUUID();
     await tx.delete(dayCodes).where(eq(dayCodes.userId, userId));
     await tx
       .insert(weighIns)

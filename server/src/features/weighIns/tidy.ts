@@ -2,11 +2,9 @@ import { photoRetentionCutoff } from '@erg/core/weight/periods';
 import { and, eq, inArray, lte, or } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { dayCodes, weighInPhotos, weighIns } from '../../db/schema/weighIns';
-import { forgetOldTries } from '../gyms/codeTries';
-import { forgetOldNotifications } from '../notifications/notify';
 
-/** Expires approvals, and deletes photos and other personal rows that have served their time. */
-export async function sweepWeighIns({ db, clock }: Context) {
+/** Expires approvals, and deletes the photos and codes that have served their time. */
+export async function tidyWeighIns({ db, clock }: Context) {
   const now = clock.now();
   await db
     .update(weighIns)
@@ -25,6 +23,4 @@ export async function sweepWeighIns({ db, clock }: Context) {
     );
   await db.delete(weighInPhotos).where(inArray(weighInPhotos.weighInId, longOver));
   await db.delete(dayCodes).where(lte(dayCodes.expiresAt, now));
-  await forgetOldTries(db, now);
-  await forgetOldNotifications(db, now);
 }

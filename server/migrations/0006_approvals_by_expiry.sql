@@ -1,0 +1,1 @@
+CREATE INDEX "weigh_ins_expires_at_id_index" ON "weigh_ins" USING btree ("expires_at","id") WHERE state = 'approved';
