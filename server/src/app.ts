@@ -1,6 +1,6 @@
 import compress from '@fastify/compress';
 import Fastify, { LogController } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { validatorCompiler } from 'fastify-type-provider-zod';
 import { enforceAccess } from './auth/bearer';
 import { redirectSourcesFor } from './auth/redirects';
 import { signInRoutes } from './auth/routes';
@@ -14,6 +14,7 @@ import { loggerOptions, type LogSink } from './http/logging';
 import { registerOpenApi } from './http/openapi';
 import { notFound } from './http/refusal';
 import { addSecurity } from './http/security';
+import { serializerCompiler } from './http/serializer';
 import { webAppRoutes } from './http/webApp';
 import type { Settings } from './settings';
 
