@@ -25,7 +25,7 @@ const light = {
   scrim: 'rgba(0,0,0,0.45)',
 };
 
-export type Palette = typeof light;
+type Palette = typeof light;
 
 const dark: Palette = {
   ...light,

@@ -1,12 +1,12 @@
 export const MAX_ZOOM = 6;
 
-export interface Size {
+interface Size {
   width: number;
   height: number;
 }
 
 /** A picture scaled about its frame's centre, and then moved by `x` and `y`. */
-export interface Zoom {
+interface Zoom {
   scale: number;
   x: number;
   y: number;

@@ -3,12 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
 import { fonts, usePalette, useScheme } from '@/lib/theme';
 import { BackgroundWork } from './BackgroundWork';
-import { connectScreens } from './connectScreens';
-import { ladderScreens } from './ladderScreens';
-import { profileScreens } from './profileScreens';
-import { raceScreens } from './raceScreens';
-import { Tabs } from './Tabs';
-import { weighInScreens } from './weighInScreens';
+import { screens } from './screens';
 
 const Navigation = createStaticNavigation(
   createNativeStackNavigator({
@@ -26,14 +21,7 @@ const Navigation = createStaticNavigation(
       headerShadowVisible: false,
       headerBackButtonDisplayMode: 'minimal',
     }),
-    screens: {
-      Tabs: { screen: Tabs, options: { headerShown: false } },
-      ...ladderScreens,
-      ...connectScreens,
-      ...raceScreens,
-      ...weighInScreens,
-      ...profileScreens,
-    },
+    screens,
   }),
 );
 

@@ -2,7 +2,7 @@ import type { RaceState } from '@erg/core/monitor/raceState';
 import { createStore } from 'zustand';
 import type { RacePurpose } from '@/lib/storedRace';
 
-export interface RunningRace {
+interface RunningRace {
   resultId: string;
   accountId: string;
   purpose: RacePurpose;

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-export type Session =
+type Session =
   | { status: 'starting' }
   | { status: 'signedOut'; cause: 'none' | 'expired' | 'signInFailed' }
   | { status: 'signedIn'; accountId: string; isDemo: boolean };

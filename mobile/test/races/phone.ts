@@ -33,15 +33,6 @@ export const toasts: string[] = [];
 const note = (message: string) => toasts.push(message);
 jest.doMock('@/lib/toast', () => ({ toast: { done: note, failed: note, news: note } }));
 
-let networkListener: ((state: { isConnected: boolean }) => void) | null = null;
-export const reconnect = () => networkListener?.({ isConnected: true });
-jest.doMock('expo-network', () => ({
-  addNetworkStateListener(listener: typeof networkListener) {
-    networkListener = listener;
-    return { remove: () => (networkListener = null) };
-  },
-}));
-
 function loadApp() {
   const load = <Module>(name: string): Module => require(name);
   return {

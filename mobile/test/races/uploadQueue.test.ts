@@ -1,5 +1,5 @@
 import { passSeconds } from '../support/fakeTime';
-import { challenge, offline, Phone, practice, RACE_SECONDS, reconnect, toasts } from './phone';
+import { challenge, offline, Phone, practice, RACE_SECONDS, toasts } from './phone';
 
 const problem = (status: number, code = 'fault') =>
   Promise.resolve(Response.json({ code, reason: `Reason for ${status}.` }, { status }));
@@ -62,9 +62,10 @@ test('it backs off to one attempt in two minutes', async () => {
 test.each(['reconnecting', 'returning to the app', 'a tap'])('%s retries at once', async (cue) => {
   const { phone, app, id } = await racedOffline();
   app.focusManager.setFocused(false);
+  app.onlineManager.setOnline(false);
   await passSeconds(140, 250);
   phone.answer = null;
-  if (cue === 'reconnecting') reconnect();
+  if (cue === 'reconnecting') app.onlineManager.setOnline(true);
   else if (cue === 'a tap') void app.uploadNow();
   else app.focusManager.setFocused(true);
   await passSeconds(0.2);
@@ -152,6 +153,11 @@ test('a refusal keeps the race with the reason, is not repeated, and holds nothi
     { id: later, upload: { status: 'uploaded' } },
     { id, upload: { status: 'refused', reason: 'Reason for 404.' } },
   ]);
+
+  phone.answer = null;
+  next.sendAgain(id);
+  await passSeconds(1, 250);
+  expect(next.races()[1]).toMatchObject({ id, upload: { status: 'uploaded' } });
 });
 
 test('an answer with a reason from a later release still counts as uploaded', async () => {

@@ -49,6 +49,3 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 // Only the library's native half is replaced, so its own JavaScript runs in the tests.
 jest.mock('react-native-ble-plx/src/BleModule', () => require('./bleModule'));
-
-// The preset's own stand-in gives a subscription that cannot be removed.
-jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove: jest.fn() }) }));

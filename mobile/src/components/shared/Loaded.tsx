@@ -6,7 +6,7 @@ import { Spinner } from '@/components/ui/Spinner';
 import { isRefusal, reasonOf } from '@/services/api/problem';
 import { OfflineBanner } from './OfflineBanner';
 
-export type Read<Data> = { data: Data | undefined; refetch: () => Promise<unknown> } & Pick<
+type Read<Data> = { data: Data | undefined; refetch: () => Promise<unknown> } & Pick<
   UseQueryResult,
   'error' | 'isError' | 'isFetching' | 'dataUpdatedAt'
 >;

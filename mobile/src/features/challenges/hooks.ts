@@ -1,6 +1,5 @@
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { haptics } from '@/lib/haptics';
-import { standingOnDevice } from '@/lib/resultStanding';
 import {
   challengeListQuery,
   challengeQuery,
@@ -8,7 +7,7 @@ import {
 } from '@/services/queries/challenges';
 import { useWhileShown } from '@/services/queries/live';
 import { queryClient } from '@/services/queries/queryClient';
-import { useStoredRaces } from '@/services/races/hooks';
+import { useHasQueuedPiece } from '@/services/races/hooks';
 import type { Schemas } from '@/types/api';
 import { answerChallenge, disputeChallenge, type Answer } from './api';
 import { turnOf } from './phase';
@@ -20,16 +19,8 @@ export const useLiveChallenge = (id: string) =>
 export const useChallengeList = (segment: ChallengeSegment) =>
   useInfiniteQuery(challengeListQuery(segment));
 
-/** Also counts a piece that passed its checks on this phone and has yet to reach the server. */
-export function useTurn(challenge: Schemas['Challenge']) {
-  const hasQueuedPiece = useStoredRaces().some(
-    (race) =>
-      race.purpose.challengeId === challenge.id &&
-      race.upload.status === 'pending' &&
-      standingOnDevice(race) === 'passed',
-  );
-  return turnOf(challenge, hasQueuedPiece);
-}
+export const useTurn = (challenge: Schemas['Challenge']) =>
+  turnOf(challenge, useHasQueuedPiece(challenge.id));
 
 function showChanged(challenge: Schemas['Challenge']) {
   haptics.confirmed();

@@ -1,11 +1,10 @@
 import { hasPassed } from '@erg/core/ladder/deadlines';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { standingOnDevice } from '@/lib/resultStanding';
 import { answerSchema } from '@/lib/storedRace';
 import { challengeQuery } from '@/services/queries/challenges';
 import { readPiece } from '@/services/races/files';
-import { useAreRacesLoaded, useStoredRaces } from '@/services/races/hooks';
+import { useAreRacesLoaded, useHasQueuedPiece, useStoredRaces } from '@/services/races/hooks';
 import { markSeen, updateRace } from '@/services/races/library';
 import { fetchResult } from './api';
 import { reportFromDevice, reportFromServer, type Report } from './report';
@@ -49,14 +48,9 @@ export function useCanRaceAgain({ purpose: { challengeId }, standing }: Report) 
     ...challengeQuery(challengeId ?? ''),
     enabled: challengeId !== null,
   });
-  const isOneOnItsWay = useStoredRaces().some(
-    (race) =>
-      race.purpose.challengeId === challengeId &&
-      race.upload.status === 'pending' &&
-      standingOnDevice(race) === 'passed',
-  );
+  const hasQueuedPiece = useHasQueuedPiece(challengeId);
   if (challengeId === null) return standing !== 'notOnLadder';
-  if (standing === 'counted' || isOneOnItsWay || challenge?.state !== 'accepted') return false;
+  if (standing === 'counted' || hasQueuedPiece || challenge?.state !== 'accepted') return false;
   const isLate = challenge.raceBy !== null && hasPassed(new Date(challenge.raceBy), new Date());
   return !isLate && !challenge[challenge.mySide].hasRaced;
 }

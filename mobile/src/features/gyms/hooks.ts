@@ -68,7 +68,7 @@ const MEMBER_CHANGES = {
   readmit: gyms.liftRemoval,
 };
 
-export type MemberChange = keyof typeof MEMBER_CHANGES;
+type MemberChange = keyof typeof MEMBER_CHANGES;
 
 export const useMemberChange = (gymId: string, member: Pick<gyms.Member, 'memberId' | 'name'>) =>
   useMutation({

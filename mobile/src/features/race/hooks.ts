@@ -4,13 +4,13 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import { useAskBeforeUnload } from '@/lib/useAskBeforeUnload';
 import { haptics } from '@/lib/haptics';
 import { useNavigator } from '@/lib/useNavigator';
 import { leaveRace } from '@/services/races/runner';
 import { askFirst, useQuestion } from '@/store/question';
 import { runningRace } from '@/store/runningRace';
 import { useAccountId } from '@/store/session';
-import { askBeforeUnload } from './askBeforeUnload';
 
 /** All of the running race but what changes with each frame. */
 export function useRaceOutline() {
@@ -53,7 +53,7 @@ export function useRaceExit({ phase, resultId }: RaceOutline) {
     if (!isOver) navigator.dispatch(data.action);
   });
 
-  useEffect(() => (phase === 'racing' ? askBeforeUnload() : undefined), [phase]);
+  useAskBeforeUnload(phase === 'racing');
 
   useEffect(() => {
     if (!isOver) return;

@@ -9,8 +9,7 @@ const JPEG_QUALITY = 0.8;
 // Android 9 and older also ask for storage, and only once the camera is launched.
 const permissionRefusal = z.object({ code: z.literal('ERR_USER_REJECTED_PERMISSIONS') });
 
-export type Shot =
-  { outcome: 'taken'; base64: string } | { outcome: 'cancelled' | 'denied' | 'failed' };
+type Shot = { outcome: 'taken'; base64: string } | { outcome: 'cancelled' | 'denied' | 'failed' };
 
 async function shoot(track: <Copy extends PhotoCopy>(copy: Copy) => Copy): Promise<Shot> {
   if (!(await requestCameraPermissionsAsync()).granted) return { outcome: 'denied' };

@@ -12,6 +12,16 @@ export function useStoredRaces() {
   );
 }
 
+/** Whether a piece for this challenge has passed its checks here, and has yet to reach the server. */
+export const useHasQueuedPiece = (challengeId: string | null) =>
+  useStoredRaces().some(
+    ({ purpose, upload, verdict }) =>
+      challengeId !== null &&
+      purpose.challengeId === challengeId &&
+      upload.status === 'pending' &&
+      verdict.status === 'valid',
+  );
+
 export const useAreRacesLoaded = () => useStore(storedRaces, ({ isLoaded }) => isLoaded);
 
 export const useIsStorageFailing = () =>

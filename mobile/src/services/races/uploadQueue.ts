@@ -1,5 +1,4 @@
-import { focusManager } from '@tanstack/react-query';
-import { addNetworkStateListener } from 'expo-network';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { i18n } from '@/lib/i18n';
 import { eventTitle } from '@/lib/labels';
 import type { StoredRace } from '@/lib/storedRace';
@@ -92,6 +91,9 @@ export function uploadNow() {
   return rounds;
 }
 
+/** For a refusal whose cause has been put right, such as a server behind a wrongly set proxy. */
+export const sendAgain = (id: string) => updateRace(id, { upload: { status: 'pending' } });
+
 /** Uploads now, after each race, on reconnecting and on return to the foreground, until stopped. */
 export function keepUploading() {
   const onSignal = (isGood: boolean) => {
@@ -99,10 +101,8 @@ export function keepUploading() {
     failedRounds = 0;
     void uploadNow();
   };
-  // `onlineManager` starts as online, so after an offline launch it would report no change.
-  const network = addNetworkStateListener(({ isConnected }) => onSignal(isConnected === true));
   const stops = [
-    () => network.remove(),
+    onlineManager.subscribe(onSignal),
     focusManager.subscribe(onSignal),
     storedRaces.subscribe(({ races }, before) => {
       const known = pendingIn(before.races).map(({ id }) => id);

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { momentText } from '@/lib/dates';
 import { dotted, eventTitle, ladderKind } from '@/lib/labels';
 import { bluetooth } from '@/services/bluetooth/transport';
-import { useStoredRaces } from '@/services/races/hooks';
+import { useHasQueuedPiece } from '@/services/races/hooks';
 import { useIsDemo } from '@/store/session';
 import type { OpenBriefing } from '../briefing';
 import { usePairing } from '../hooks';
@@ -46,13 +46,7 @@ export function Pairing({ briefing }: { briefing: OpenBriefing }) {
   const { isStorageFull, pair } = usePairing(briefing.purpose);
   const [search, setSearch] = useState(0);
   const isDemo = useIsDemo();
-  const isOneWaiting = useStoredRaces().some(
-    ({ purpose, upload, verdict }) =>
-      challengeId !== null &&
-      purpose.challengeId === challengeId &&
-      upload.status === 'pending' &&
-      verdict.status === 'valid',
-  );
+  const hasQueuedPiece = useHasQueuedPiece(challengeId);
   const warning = (key: 'pastDeadline' | 'alreadyWaiting' | 'storageFull') => ({
     title: t(`connect.${key}.title`),
     message: t(`connect.${key}.message`),
@@ -62,7 +56,7 @@ export function Pairing({ briefing }: { briefing: OpenBriefing }) {
       <Heading {...briefing} />
       {isStorageFull && <Notice tone="danger" {...warning('storageFull')} />}
       {raceBy && isPast(raceBy) && <Notice tone="warning" {...warning('pastDeadline')} />}
-      {isOneWaiting && <Notice tone="warning" {...warning('alreadyWaiting')} />}
+      {hasQueuedPiece && <Notice tone="warning" {...warning('alreadyWaiting')} />}
       {ladder && <WeighInNotice ladder={ladder} />}
       {bluetooth.discovery === 'chooser' ? (
         <BrowserChooser onPick={(found) => pair({ found })} />

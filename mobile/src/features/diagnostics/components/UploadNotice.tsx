@@ -3,16 +3,23 @@ import { Notice } from '@/components/ui/Notice';
 import { uploadDeadlineText } from '@/lib/labels';
 import type { StoredRace } from '@/lib/storedRace';
 import { useIsStorageFailing } from '@/services/races/hooks';
-import { uploadNow } from '@/services/races/uploadQueue';
+import { sendAgain, uploadNow } from '@/services/races/uploadQueue';
 import { useUploads } from '@/store/uploads';
 
 /** Says why a race is not on the server, where that is so. */
-export function UploadNotice({ race: { upload, purpose } }: { race: StoredRace }) {
+export function UploadNotice({ race: { id, upload, purpose } }: { race: StoredRace }) {
   const { t } = useTranslation();
   const { isSending, problem } = useUploads();
   const isStorageFailing = useIsStorageFailing();
   if (upload.status === 'refused') {
-    return <Notice tone="danger" title={t('diagnostics.upload.refused')} message={upload.reason} />;
+    return (
+      <Notice
+        tone="danger"
+        title={t('diagnostics.upload.refused')}
+        message={upload.reason}
+        action={{ label: t('common.retry'), onPress: () => sendAgain(id) }}
+      />
+    );
   }
   if (upload.status !== 'pending') return null;
   const sentences = [

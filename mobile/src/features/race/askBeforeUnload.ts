@@ -1,2 +1,0 @@
-/** A phone gives an app no say in being closed. */
-export const askBeforeUnload = (): (() => void) | undefined => undefined;
