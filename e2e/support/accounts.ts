@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-export const PASSWORD = 'steady state 2000';
+const PASSWORD = 'steady state 2000';
 
 async function submitCredentials(page: Page, email: string) {
   await page.getByLabel('Email').fill(email);

@@ -1,12 +1,12 @@
 import { hasPassed } from './deadlines';
 import type { ChallengeBlock } from './vocabulary';
 
-export const MAX_INCOMING_CHALLENGES = 2;
+const MAX_INCOMING_CHALLENGES = 2;
 
 export const isInReach = (ownRank: number, targetRank: number, reach: number) =>
   targetRank < ownRank && targetRank >= ownRank - reach;
 
-export interface Obstacle {
+interface Obstacle {
   block: ChallengeBlock;
   /** Null when it ends with a challenge rather than at a known time. */
   until: Date | null;

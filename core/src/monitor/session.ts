@@ -18,7 +18,7 @@ const RETRY_PAUSE_MS = 500;
 const UNCONFIRMED_FRAMES = 3;
 const PASSING_FAILURES = ['connectFailed', 'disconnected', 'operationFailed'];
 
-export interface RaceSessionOptions {
+interface RaceSessionOptions {
   transport: MonitorTransport;
   monitor: Pick<FoundMonitor, 'id' | 'name'>;
   event: RaceEvent;
@@ -28,7 +28,7 @@ export interface RaceSessionOptions {
   onRecord: (event: RecordingEvent) => void;
 }
 
-export interface RaceSession {
+interface RaceSession {
   /** Cancels before the start and ends the piece after it. Resolves once an open link is shut. */
   leave(): Promise<void>;
   /** In the background the countdown decides nothing, since frames may only be held up. */

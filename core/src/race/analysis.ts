@@ -105,6 +105,5 @@ export function chartOf(piece: Piece, machine: Machine, maxPoints = 120) {
   });
 }
 
-export type Gap = ReturnType<typeof gapsOf>[number];
 export type Split = ReturnType<typeof splitsOf>[number];
 export type ChartPoint = ReturnType<typeof chartOf>[number];

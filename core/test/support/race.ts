@@ -17,7 +17,7 @@ const TWO_HOURS_MS = 7_200_000;
 const LAST_PHASES = ['ended', 'failed', 'cancelled'];
 
 type Deliver = (bytes: Uint8Array) => void;
-export type Tamper = (transport: MonitorTransport) => MonitorTransport;
+type Tamper = (transport: MonitorTransport) => MonitorTransport;
 
 export const withLink =
   (change: (link: MonitorLink) => Partial<MonitorLink>): Tamper =>

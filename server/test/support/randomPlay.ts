@@ -22,7 +22,7 @@ export const MOVES = [
   ...(['dispute', 'dispute', 'join', 'join', 'leave'] as const),
 ];
 
-export type Move = (typeof MOVES)[number];
+type Move = (typeof MOVES)[number];
 
 export const pick = <Item>(items: readonly Item[], choice: number) => items[choice % items.length];
 

@@ -26,7 +26,7 @@ const SUMMARY_BYTES = 20;
 const MAX_RADIO_DELAY_MS = 40;
 
 /** What the monitor has on its screen. */
-export interface Display {
+interface Display {
   sample: Sample;
   program: Program;
   workoutState: number;

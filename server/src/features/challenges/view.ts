@@ -10,7 +10,7 @@ import { sideOf } from './closing';
 import type { challengeSchema } from './endpoints';
 import type { ChallengeWithParties } from './parties';
 
-export type Challenge = z.infer<typeof challengeSchema>;
+type Challenge = z.infer<typeof challengeSchema>;
 
 export function disputeOf(dispute: typeof disputes.$inferSelect) {
   const { raisedBy, reason, raisedAt, ruling, rulingReason } = dispute;

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { done, endpoint, idParams, instant } from '../../http/endpoint';
 import { ladderSchema } from '../ladders/endpoints';
 
-export const gymSchema = z
+const gymSchema = z
   .object({
     id: z.uuid(),
     name: z.string(),
@@ -18,7 +18,7 @@ export const gymSchema = z
   })
   .meta({ id: 'Gym' });
 
-export const rosterSchema = z
+const rosterSchema = z
   .object({
     members: z.array(
       z.object({

@@ -43,7 +43,7 @@ export async function createLadder(context: Context, gymId: string, kind: Ladder
 export const entryCount = sql<number>`(select coalesce(max(counted.rank), 0)
   from ${ladderEntries} counted where counted.ladder_id = ${ladders.id})`;
 
-export interface LadderFacts {
+interface LadderFacts {
   ladder: LadderRow;
   gym: LadderSummary['gym'];
   entryCount: number;

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { done, endpoint, instant } from '../../http/endpoint';
 import { ladderSummarySchema } from '../ladders/endpoints';
 
-export const notificationSchema = z
+const notificationSchema = z
   .object({
     id: z.uuid(),
     kind: z.enum(NOTIFICATION_KINDS),

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { done, endpoint, idParams, instant, scopeQuerySchema } from '../../http/endpoint';
 import { pageOf, pageQuerySchema } from '../../http/paging';
 
-export const ownWeighInSchema = z
+const ownWeighInSchema = z
   .object({
     id: z.uuid(),
     /** Null when sent to the platform. */
@@ -22,7 +22,7 @@ export const ownWeighInSchema = z
   .meta({ id: 'OwnWeighIn' });
 
 /** Holds no weight, so the app may cache it. */
-export const weighInScopeSchema = z
+const weighInScopeSchema = z
   .object({
     gym: ownWeighInSchema.shape.gym,
     /** The admins who would read it; empty for the platform, and for a gym with no other admin. */
@@ -33,7 +33,7 @@ export const weighInScopeSchema = z
   .meta({ id: 'WeighInScope' });
 
 /** Holds no evidence, so listing the queue is not an opening. */
-export const queuedWeighInSchema = z
+const queuedWeighInSchema = z
   .object({
     id: z.uuid(),
     name: z.string(),
