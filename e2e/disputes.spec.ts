@@ -38,7 +38,8 @@ test('a dispute goes from the loser to a reviewer, whose ruling puts the ranks r
 
   const reviewer = await openAs('reviewer');
   await openTab(reviewer, 'Profile');
-  await reviewer.getByRole('button', { name: 'Disputes' }).click();
+  await reviewScreen(reviewer, 'profile-reviewer');
+  await reviewer.getByRole('button', { name: 'Settle disputes 2 waiting' }).click();
   const dispute = reviewer.getByRole('article').filter({ hasText: 'Row 2000 m' });
   await expect(dispute).toContainText('Fifteen seconds <b>off</b> their best?');
   await expect(dispute).toContainText(/6:38\.2.*6:44\.6/);

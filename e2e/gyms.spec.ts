@@ -97,7 +97,7 @@ test('an admin shares the code with no share sheet, and replaces it', async ({ d
   expect((await join(GYM_CODE)).response.status).toBe(404);
   expect((await dataOf(join(await shownCode(page, 'Invite code')))).name).toBe(GYM);
 
-  await button(page, 'Settle disputes').click();
+  await button(page, 'Settle disputes 1 waiting').click();
   await expect(page.getByText('I think two people shared that piece.')).toBeVisible();
   await page.goBack();
   await button(page, 'Review results').click();

@@ -129,13 +129,17 @@ test('revoking an approval voids the scores that used it', async ({ demo, openAs
 
 test('a gym admin reviews the gym’s weigh-ins on the same screens', async ({ openAs }) => {
   const page = await openAs('gymAdmin');
-  await page.goto('/gyms');
+  await page.getByRole('tab', { name: 'Profile, 2 waiting for you' }).click();
+  await button(page, 'Gyms 2 waiting').click();
+  await expect(page.getByText('2 waiting').last()).toBeVisible();
   await button(page, 'Manage Harbour Rowing Club').click();
-  await button(page, 'Review weigh-ins').click();
+  await button(page, 'Review weigh-ins 1 waiting').click();
   await expect(queued(page)).toHaveText([/Ingrid Solheim/]);
   await queued(page).click();
   await expect(page.getByText('No earlier approval here')).toBeVisible();
   await button(page, 'Approve').click();
   await expect(page.getByText('Nothing to review')).toBeVisible();
   await reviewScreen(page, 'review-queue-empty');
+  await page.goBack();
+  await expect(button(page, 'Review weigh-ins')).toBeVisible();
 });

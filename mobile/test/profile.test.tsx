@@ -11,12 +11,12 @@ test('Profile previews both aliases, with the name off', async () => {
   expect(screen.getByText(profile.ptwAlias)).toBeOnTheScreen();
   expect(isOn(screen.getByLabelText('Show my name in public'))).toBe(false);
   expect(screen.getByText(/independent of the ergometer maker/)).toBeOnTheScreen();
-  expect(screen.queryByText('Review queue')).toBeNull();
+  expect(screen.queryByText('Review weigh-ins')).toBeNull();
 });
 
 test("a reviewer's Profile leads to the review work", async () => {
   const screen = await renderApp({ persona: 'reviewer', path: 'profile' });
-  expect(await screen.findByRole('button', { name: 'Review queue' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /^Review weigh-ins/ })).toBeOnTheScreen();
 });
 
 test('an account with no profile gets Profile setup, which names what is missing', async () => {

@@ -14,7 +14,7 @@ let stop: () => void;
 
 function serveInbox() {
   interceptApi(/GET \/api\/notifications/, () =>
-    Response.json({ notifications: waiting, waitingOnMe: 0 }),
+    Response.json({ notifications: waiting, waitingOnMe: 0, toJudge: [] }),
   );
   interceptApi(/acknowledge/, async (request) => {
     const { ids }: { ids: string[] } = await request.json();

@@ -7,7 +7,7 @@ import { ProfileScreen } from '@/features/profile/screens/ProfileScreen';
 import { i18n } from '@/lib/i18n';
 import type { TabRoutes } from '@/lib/routes';
 import { fonts } from '@/lib/theme';
-import { useWaitingCount } from '@/services/push/inbox';
+import { useCountToJudge, useWaitingCount } from '@/services/push/inbox';
 
 function tab(name: keyof TabRoutes, selected: IconName, resting: IconName) {
   return {
@@ -16,6 +16,12 @@ function tab(name: keyof TabRoutes, selected: IconName, resting: IconName) {
       <Icon name={focused ? selected : resting} size={24} tone={focused ? 'accent' : 'secondary'} />
     ),
   };
+}
+
+function badge(name: keyof TabRoutes, total: number) {
+  if (total === 0) return {};
+  const spoken = i18n.t('push.waiting', { tab: i18n.t(`common.tabs.${name}`), total });
+  return { tabBarBadge: total, tabBarAccessibilityLabel: spoken };
 }
 
 export const Tabs = createBottomTabNavigator({
@@ -43,11 +49,6 @@ export const Tabs = createBottomTabNavigator({
     },
   },
 }).with(function BadgedTabs({ Navigator }) {
-  const total = useWaitingCount();
-  const badge = { tabBarBadge: total, tabBarAccessibilityLabel: i18n.t('push.waiting', { total }) };
-  return (
-    <Navigator
-      screenOptions={({ route }) => (route.name === 'Challenges' && total > 0 ? badge : {})}
-    />
-  );
+  const totals = { Ladders: 0, Challenges: useWaitingCount(), Profile: useCountToJudge() };
+  return <Navigator screenOptions={({ route }) => badge(route.name, totals[route.name])} />;
 });

@@ -2705,6 +2705,12 @@ export interface components {
         InboxInput: {
             notifications: components["schemas"]["NotificationInput"][];
             waitingOnMe: number;
+            toJudge: {
+                /** @enum {string} */
+                kind: "weighIns" | "disputes";
+                gymId: string | null;
+                count: number;
+            }[];
         };
         ProfileInput: {
             /** Format: uuid */
@@ -3112,6 +3118,12 @@ export interface components {
         Inbox: {
             notifications: components["schemas"]["Notification"][];
             waitingOnMe: number;
+            toJudge: {
+                /** @enum {string} */
+                kind: "weighIns" | "disputes";
+                gymId: string | null;
+                count: number;
+            }[];
         };
         Profile: {
             /** Format: uuid */

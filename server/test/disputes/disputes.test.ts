@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { listDisputes, raiseDispute, ruleOnDispute } from '../../src/features/disputes/endpoints';
 import { joinLadder } from '../../src/features/ladders/endpoints';
 import { createChallenge, acceptChallenge } from '../../src/features/challenges/endpoints';
-import { byId, fieldOf, newReviewer, type Field } from '../support/competitors';
+import { byId, fieldOf, newReviewer, toJudge, type Field } from '../support/competitors';
 import { serverWithFreshLadders } from '../support/freshLadders';
 
 const server = await serverWithFreshLadders();
@@ -148,7 +148,11 @@ describe('the judge', () => {
         target: { name: 'Rower 2', result: { figures: { elapsedSec: 110 } } },
       },
     ]);
+    expect(await toJudge(field.athlete(1))).toEqual([
+      { kind: 'disputes', gymId: field.gymId, count: 1 },
+    ]);
     expect((await reviewer.call(listDisputes)).disputes).toEqual([]);
+    expect(await toJudge(reviewer)).toEqual([]);
     expect((await reviewer.refusal(ruleOnDispute, verdict(duel, 'void'))).status).toBe(404);
   });
 
@@ -163,7 +167,10 @@ describe('the judge', () => {
     expect((await reviewer.call(listDisputes)).disputes).toMatchObject([
       { ladder: { gym: null }, challenger: { name: 'Challenger' }, target: { name: 'Target' } },
     ]);
+    expect(await toJudge(admin)).toEqual([]);
+    expect(await toJudge(reviewer)).toEqual([{ kind: 'disputes', gymId: null, count: 1 }]);
     await reviewer.call(ruleOnDispute, verdict(duel, 'void'));
+    expect(await toJudge(reviewer)).toEqual([]);
     expect(await field.order()).toEqual([1, 2]);
   });
 

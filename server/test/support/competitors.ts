@@ -15,6 +15,7 @@ import {
 import { createGym, createGymLadder, joinGym } from '../../src/features/gyms/endpoints';
 import type { Ladder } from '../../src/features/ladders/catalogue';
 import { joinLadder, listLadders, readStandings } from '../../src/features/ladders/endpoints';
+import { listNotifications } from '../../src/features/notifications/endpoints';
 import { createProfile } from '../../src/features/profile/endpoints';
 import { grantReviewer } from '../../src/features/profile/reviewerRole';
 import { uploadResult } from '../../src/features/results/endpoints';
@@ -153,3 +154,5 @@ export async function fieldOf(server: TestServer, size: number, options: FieldOp
 }
 
 export type Field = Awaited<ReturnType<typeof fieldOf>>;
+
+export const toJudge = async (who: Competitor) => (await who.call(listNotifications)).toJudge;

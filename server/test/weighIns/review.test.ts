@@ -15,7 +15,14 @@ import {
   submitWeighIn,
 } from '../../src/features/weighIns/endpoints';
 import { weighInAt } from '../../src/features/weighIns/validity';
-import { byId, fieldOf, newCompetitor, newReviewer, type Competitor } from '../support/competitors';
+import {
+  byId,
+  fieldOf,
+  newCompetitor,
+  newReviewer,
+  type Competitor,
+  toJudge,
+} from '../support/competitors';
 import { serverWithFreshLadders } from '../support/freshLadders';
 import { gymOf, sendWeighIn, weighInOf } from '../support/gyms';
 
@@ -109,6 +116,19 @@ it("counts the newest valid weigh-in, a gym's only in that gym, also after it ex
 });
 
 describe('the queue', () => {
+  it('is counted in the inbox of each who may review it, and of nobody else', async () => {
+    const { owner, admin, athlete, gym, sent } = await gymWithWeighIn();
+    await sendWeighIn(admin, 70, gym.id);
+    await sendWeighIn(athlete);
+    const kind = 'weighIns';
+    expect(await toJudge(owner)).toEqual([{ kind, gymId: gym.id, count: 2 }]);
+    expect(await toJudge(admin)).toEqual([{ kind, gymId: gym.id, count: 1 }]);
+    expect(await toJudge(reviewer)).toEqual([{ kind, gymId: null, count: 1 }]);
+    expect(await toJudge(athlete)).toEqual([]);
+    await admin.call(approveWeighIn, byId(sent));
+    expect(await toJudge(admin)).toEqual([]);
+  });
+
   it('puts the nearest Power-to-Weight race first, and shows nothing of Open ones', async () => {
     const open = await fieldOf(server, 2);
     const ptw = await fieldOf(server, 2, { type: 'ptw' });

@@ -1,5 +1,6 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import { Platform } from 'react-native';
+import type { Schemas } from '@/types/api';
 import { answerOf, api, sender } from '../api/client';
 
 export const inboxQuery = queryOptions({
@@ -10,6 +11,16 @@ export const inboxQuery = queryOptions({
 /** How many open challenges wait for the athlete to answer or to race. */
 export const useWaitingCount = () =>
   useQuery({ ...inboxQuery, select: (inbox) => inbox.waitingOnMe }).data ?? 0;
+
+type Queue = Schemas['Inbox']['toJudge'][number];
+export type QueueTest = (queue: Queue) => boolean;
+
+/** How many weigh-ins and disputes wait for this admin or reviewer, in the queues that match. */
+export const useCountToJudge = (matches: QueueTest = () => true) =>
+  useQuery({
+    ...inboxQuery,
+    select: ({ toJudge }) => toJudge.filter(matches).reduce((sum, { count }) => sum + count, 0),
+  }).data ?? 0;
 
 export function storeDeviceToken(accountId: string, token: string) {
   const platform = Platform.OS === 'ios' || Platform.OS === 'android' ? Platform.OS : 'web';

@@ -1,6 +1,6 @@
 import type { Side } from '@erg/core/ladder/vocabulary';
 import { shownName } from '@erg/core/people/shownName';
-import { and, eq, inArray, isNotNull, not } from 'drizzle-orm';
+import { and, count, eq, inArray, isNotNull, isNull, sql } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { Database } from '../../db/database';
 import { challenges, disputes } from '../../db/schema/challenges';
@@ -19,12 +19,26 @@ import type { disputeCaseSchema } from './endpoints';
 
 const MAX_CASES = 100;
 
-/** Without a gym: the public ladders, and gyms that have no admin outside the challenge. */
+/** Null is the platform's: the public ladders, and gyms that have no admin outside the challenge. */
+const queueFor = (judge: Viewer) =>
+  sql<string | null>`case when ${isAdminOf(judge.userId, ladders.gymId)} then ${ladders.gymId} end`;
+
+const awaits = (judge: Viewer) => and(eq(challenges.state, 'disputed'), mayJudgeDispute(judge));
+
+export const countDisputesFor = (db: Database, judge: Viewer) =>
+  db
+    .select({ gymId: queueFor(judge).as('queue'), count: count() })
+    .from(disputes)
+    .innerJoin(challenges, eq(challenges.id, disputes.challengeId))
+    .innerJoin(ladders, eq(ladders.id, challenges.ladderId))
+    .where(and(isNull(disputes.ruling), awaits(judge)))
+    .groupBy(({ gymId }) => gymId);
+
 export async function disputesFor(db: Database, judge: Viewer, gymId?: string) {
   await requireJudge(db, judge, gymId ?? null);
-  const inScope = gymId ? eq(ladders.gymId, gymId) : not(isAdminOf(judge.userId, ladders.gymId));
+  const inScope = sql`${queueFor(judge)} is not distinct from ${gymId ?? null}`;
   const rows = await selectWithParties(db)
-    .where(and(eq(challenges.state, 'disputed'), inScope, mayJudgeDispute(judge)))
+    .where(and(awaits(judge), inScope))
     .orderBy(disputes.raisedAt, challenges.sequence)
     .limit(MAX_CASES);
   const ids = rows.map(({ challenge }) => challenge.id);

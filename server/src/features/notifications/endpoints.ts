@@ -28,6 +28,14 @@ export const listNotifications = endpoint('GET', '/notifications', {
         notifications: z.array(notificationSchema),
         /** Open challenges that wait for the caller to answer or to race. */
         waitingOnMe: z.int(),
+        /** The caller's review queues that are not empty. `gymId` is null for the platform's. */
+        toJudge: z.array(
+          z.object({
+            kind: z.enum(['weighIns', 'disputes']),
+            gymId: z.uuid().nullable(),
+            count: z.int(),
+          }),
+        ),
       })
       .meta({ id: 'Inbox' }),
   },

@@ -11,6 +11,7 @@ import { maySeeLadder } from '../access/policy';
 import { countWaitingOn } from '../challenges/queries';
 import { nameOnLadder } from '../ladders/names';
 import { gymLabel, ladderSummaryOf } from '../ladders/summary';
+import { queuesToJudge } from './toJudge';
 
 /** As many as one call can acknowledge. */
 const BATCH_SIZE = 100;
@@ -50,6 +51,7 @@ export async function inboxOf(context: Context, viewer: Viewer) {
   };
   return {
     waitingOnMe,
+    toJudge: await queuesToJudge(context.db, viewer),
     notifications: rows.map((row) => ({
       id: row.notice.id,
       kind: row.notice.kind,

@@ -1,5 +1,5 @@
 import { shownName } from '@erg/core/people/shownName';
-import { and, asc, desc, eq, gt, sql, type SQL } from 'drizzle-orm';
+import { and, asc, count, desc, eq, gt, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
@@ -99,3 +99,10 @@ export async function reviewQueue(
   const found = await queuedWeighIns(db, viewer, now, where, keys.map(direction));
   return pageFrom(found, (item) => keysOf(item).join('_'));
 }
+
+export const countWeighInsFor = (db: Database, judge: Viewer) =>
+  db
+    .select({ gymId: weighIns.gymId, count: count() })
+    .from(weighIns)
+    .where(and(eq(weighIns.state, 'submitted'), mayReviewWeighIn(judge)))
+    .groupBy(weighIns.gymId);

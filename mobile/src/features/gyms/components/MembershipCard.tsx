@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { WaitingTag } from '@/components/shared/WaitingTag';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -27,6 +28,7 @@ export function MembershipCard({ gym }: { gym: Schemas['Gym'] }) {
             {dotted(role, t('gyms.members', { count: gym.memberCount }))}
           </Text>
         </Stack>
+        <WaitingTag inQueue={({ gymId }) => gymId === gym.id} />
       </Stack>
       <GymLadders gymId={gym.id} />
       <Stack row>

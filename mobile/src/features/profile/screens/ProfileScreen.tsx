@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { JudgeLinks } from '@/components/shared/JudgeLinks';
 import { Loaded } from '@/components/shared/Loaded';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
@@ -34,7 +35,7 @@ function ProfileBody({ profile, email }: { profile: Schemas['Profile']; email: s
           </Text>
         </Stack>
       </Stack>
-      {profile.role === 'reviewer' && <ProfileLinks group="reviewing" />}
+      {profile.role === 'reviewer' && <JudgeLinks title={t('profile.reviewing')} />}
       <PublicNameControl
         person={{ ...profile, showPublicName: publicName.isOn }}
         ageGroup={profile.ageGroup}
@@ -44,7 +45,7 @@ function ProfileBody({ profile, email }: { profile: Schemas['Profile']; email: s
       >
         <AliasDraw notBefore={profile.nextAliasDrawAt} />
       </PublicNameControl>
-      <ProfileLinks group="competing" />
+      <ProfileLinks />
       <AccountActions email={email} />
     </>
   );

@@ -45,9 +45,6 @@ export const gyms = {
   },
   admin: {
     title: 'Gym admin',
-    ReviewQueue: 'Review weigh-ins',
-    DisputeQueue: 'Settle disputes',
-    ResultsReview: 'Review results',
     ladders: 'Private ladders',
     removed: 'Removed',
     notAdmin: 'You are not an admin of this gym',

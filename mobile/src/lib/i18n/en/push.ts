@@ -11,5 +11,5 @@ export const push = {
   test: 'Demo: this is a test notification.',
   andMore_one: '{{lead}} And 1 more update.',
   andMore_other: '{{lead}} And {{count}} more updates.',
-  waiting: 'Challenges, {{total}} waiting for you',
+  waiting: '{{tab}}, {{total}} waiting for you',
 } as const;

@@ -1,6 +1,8 @@
 export const review = {
   title: 'Review queue',
   decisionTitle: 'Review weigh-in',
+  links: { weighIns: 'Review weigh-ins', disputes: 'Settle disputes', results: 'Review results' },
+  waiting: '{{total}} waiting',
   queue: {
     submitted: {
       about: 'Nearest race deadline first. Athletes see when you open their evidence.',
