@@ -1,6 +1,7 @@
-import { expect, openTab, pickPersona, reviewScreen, test } from './support/fixtures';
+import { dataOf, expect, openTab, pickPersona, reviewScreen, test } from './support/fixtures';
 import {
   button,
+  ladderOf,
   openChallenge,
   openLadder,
   ownRow,
@@ -42,6 +43,17 @@ test('My standings switches between the ladders that the athlete is on', async (
   await page.getByRole('radio', { name: 'Row 2000 m · Power-to-Weight' }).click();
   await expect(ownRow(page)).toHaveAccessibleName(/\d\.\d\d W\/kg/);
   await reviewScreen(page, 'my-standings');
+});
+
+test('a filter kept from an earlier visit is scrolled into view', async ({ openAs }) => {
+  const page = await openAs('stranger');
+  const oldest = page.getByRole('radio', { name: '70+' });
+  await openLadder(page, 'Row 2000 m Open');
+  await oldest.click();
+  await page.goBack();
+  await openLadder(page, 'Row 2000 m Open');
+  await expect(oldest).toBeChecked();
+  await expect(oldest).toBeInViewport({ ratio: 1 });
 });
 
 test('a newcomer joins at the bottom, and is told that a weigh-in is needed', async ({
@@ -107,6 +119,39 @@ test('Standings says why an athlete in reach cannot be challenged', async ({ dem
   await openLadder(other, 'Row 2000 m Open');
   await rankRow(other, 6).click();
   await expect(other.getByText(/^This athlete is locked from new challenges until/)).toBeVisible();
+});
+
+test('a target with two open challenges says that it is full', async ({ demo, openAs }) => {
+  const halfHour = { machine: 'row', eventValue: 1800, type: 'open' } as const;
+  const { id, entryCount } = await ladderOf(demo, 'rival', halfHour);
+  for (const persona of ['rival', 'newcomer', 'reviewer', 'stranger'] as const) {
+    await dataOf(demo.api(persona).PUT('/api/ladders/{id}/entry', { params: { path: { id } } }));
+  }
+  await sendChallenge(demo, 'newcomer', 'rival', halfHour);
+  await sendChallenge(demo, 'reviewer', 'rival', halfHour);
+  const page = await openAs('stranger');
+  await openLadder(page, 'Row 30 min Open');
+  await rankRow(page, entryCount + 1).click();
+  await expect(page.getByText('already has two challenges to answer or race')).toBeVisible();
+  await expect(button(page, 'Challenge')).toBeHidden();
+});
+
+test('a link to a private ladder, or to an athlete out of reach, leads back', async ({
+  demo,
+  openAs,
+}) => {
+  const inGym = await ladderOf(demo, 'athlete', { machine: 'row', eventValue: 1000, type: 'open' });
+  const { id, myEntry } = await ladderOf(demo, 'rival');
+  const page = await openAs('stranger');
+  await page.goto(`/standings/${inGym.id}`);
+  await expect(page.getByText('This ladder is not available')).toBeVisible();
+  await reviewScreen(page, 'standings-not-available');
+
+  await page.goto(`/standings/${id}/challenge/${myEntry?.id}`);
+  await expect(page.getByText('This athlete is not in reach')).toBeVisible();
+  await reviewScreen(page, 'challenge-not-in-reach');
+  await button(page, 'Back to standings').click();
+  await expect(ownRow(page)).toBeVisible();
 });
 
 test('on a small phone the own row shows, and Challenge comes into view', async ({ openAs }) => {

@@ -1,18 +1,11 @@
-import { execFile } from 'node:child_process';
-import { fileURLToPath } from 'node:url';
-import { promisify } from 'node:util';
 import { raceFor, racePiece, startPiece, withMonitor } from './support/bluetooth';
 import { dataOf, expect, openTab, reviewScreen, test } from './support/fixtures';
 import { button, ladderOf } from './support/ladders';
 import { heading, openSkiChallenge, openTimeTrial } from './support/racing';
+import { operate } from './support/serverProcess';
 
-const command = fileURLToPath(new URL('../server/src/cli/main.ts', import.meta.url));
-
-async function replay(file: string, machine: string, event: string) {
-  const options = ['--machine', machine, '--event', event, '--json'];
-  const words = ['--import', 'tsx', command, 'replay', file, ...options];
-  return JSON.parse((await promisify(execFile)(process.execPath, words)).stdout);
-}
+const replay = (file: string, machine: string, event: string) =>
+  JSON.parse(operate(['replay', file, '--machine', machine, '--event', event, '--json']));
 
 test('practice gives full diagnostics, uploads nothing, and can be deleted', async ({ openAs }) => {
   const page = await openAs('athlete', withMonitor);
@@ -66,7 +59,7 @@ for (const [status, options] of [
 
     const downloading = page.waitForEvent('download');
     await button(page, 'Share recording').click();
-    const replayed = await replay(await (await downloading).path(), 'ski', '1000m');
+    const replayed = replay(await (await downloading).path(), 'ski', '1000m');
     const [stored] = (await dataOf(demo.api('athlete').GET('/api/results'))).items;
     expect(stored).toMatchObject({ status, ladder: { machine: 'ski' } });
     expect(replayed).toMatchObject({
@@ -104,6 +97,20 @@ test('a piece that passed on the phone is overruled when it arrives late', async
   await expect(button(page, 'Race again')).toBeHidden();
 });
 
+test('a refused upload is kept, and counts once it is sent again', async ({ demo, openAs }) => {
+  const page = await openAs('athlete', withMonitor);
+  const json = { code: 'httpsNeeded', reason: 'Beyond its own network this server needs HTTPS.' };
+  await page.context().route('**/api/results/*', (route) => route.fulfill({ status: 403, json }));
+  await openTimeTrial(page, demo, { machine: 'row', eventValue: 500, type: 'open' });
+  await racePiece(page);
+  await expect(page.getByText('Upload refused')).toBeVisible();
+  await reviewScreen(page, 'diagnostics-refused');
+
+  await page.context().unrouteAll();
+  await button(page, 'Try again').click();
+  await expect(page.getByText('this piece counts')).toBeVisible();
+});
+
 test('a race that the app died in is pointed out at the next launch, once', async ({
   demo,
   openAs,
@@ -132,7 +139,7 @@ test('a reviewer voids a flagged result, and the athlete is told why', async ({ 
 
   const reviewer = await openAs('reviewer');
   await openTab(reviewer, 'Profile');
-  await reviewer.getByRole('button', { name: 'Results review' }).click();
+  await reviewer.getByRole('button', { name: 'Review results' }).click();
   await expect(reviewer.getByText('5:20.0').first()).toBeVisible();
   await expect(reviewer.getByText('Alex Morgan').filter({ visible: true })).toBeHidden();
   await reviewScreen(reviewer, 'results-review');

@@ -66,6 +66,43 @@ test('a refused token is renewed once, and a refused renewal leads to Sign in', 
   await expect(page.getByText(/You were signed out/)).toBeVisible();
 });
 
+test('a forgotten password is replaced by the operator’s link, which signs the old phone out', async ({
+  server,
+  openPhone,
+}) => {
+  const oldPhone = await openPhone(server.url);
+  await signUp(oldPhone, EMAIL);
+  const page = await openPhone(server.url);
+  const follow = (name: string) => page.getByRole('link', { name }).click();
+  async function submitPassword(password: string) {
+    await page.getByLabel('Password').fill(password);
+    await page.getByLabel('Password').press('Enter');
+  }
+
+  await page.getByRole('button', { name: 'Sign in or sign up' }).click();
+  await follow('Create an account');
+  await reviewScreen(page, 'account-sign-up');
+  await follow('I already have an account');
+  await page.getByLabel('Email').fill(EMAIL);
+  await submitPassword('a wrong guess');
+  await expect(page.getByRole('alert')).toHaveText('That email and password do not match.');
+  await reviewScreen(page, 'account-sign-in');
+  await follow('Forgot your password?');
+  await expect(page.getByText('Ask whoever runs it for a reset link.')).toBeVisible();
+  await reviewScreen(page, 'account-forgot');
+
+  await page.goto(server.resetLink(EMAIL));
+  await reviewScreen(page, 'account-reset');
+  await submitPassword('a new long password');
+  await follow('Open Erg Ladder in this browser');
+  await page.getByRole('button', { name: 'Sign in or sign up' }).click();
+  await page.getByLabel('Email').fill(EMAIL);
+  await submitPassword('a new long password');
+  await expect(page.getByRole('heading', { name: 'Your profile' })).toBeVisible();
+  await oldPhone.reload();
+  await expect(oldPhone.getByText(/You were signed out/)).toBeVisible();
+});
+
 test('an answer that this tab did not ask for signs nobody in', async ({ demo, openPhone }) => {
   const page = await openPhone(`${demo.url}/signed-in?code=planted&state=planted`);
   await expect(page.getByText(/Signing in did not finish/)).toBeVisible();

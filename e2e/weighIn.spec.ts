@@ -159,6 +159,10 @@ test('the form says what is missing or wrong, and asks before it is left', async
   await back.click();
   await button(page, 'Cancel').click();
   await expect(weightField(page)).toHaveValue('29.9');
+  const asked = page.waitForEvent('dialog');
+  await page.close({ runBeforeUnload: true });
+  await (await asked).dismiss();
+  await expect(weightField(page)).toHaveValue('29.9');
   await back.click();
   await button(page, 'Discard').click();
   await expect(ownRow(page)).toBeVisible();

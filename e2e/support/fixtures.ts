@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
 import { startDemo, type Demo, type Persona } from './demo';
-import { runServer } from './serverProcess';
+import { operate, runServer } from './serverProcess';
 
 export { expect };
 export { dataOf } from './demo';
@@ -16,7 +16,7 @@ interface Fixtures {
   /** A demo server of this test's own. */
   demo: Demo;
   /** The real server on an empty data directory. */
-  server: { url: string; restart: () => Promise<void> };
+  server: { url: string; restart: () => Promise<void>; resetLink: (email: string) => string };
   /** Opens the app in a browser profile of its own, as on another phone. */
   openPhone: (url: string, prepare?: Prepare) => Promise<Page>;
   /** Opens the demo on a new phone and signs in as a persona. */
@@ -47,7 +47,7 @@ export const test = base.extend<Fixtures>({
       await running.stop();
       running = await runServer('serve', { DATA_DIR, PORT: new URL(url).port });
     }
-    await use({ url, restart });
+    await use({ url, restart, resetLink: (email) => operate(['reset-link', email], { DATA_DIR }) });
     await running.stop();
     await rm(DATA_DIR, { recursive: true });
   },

@@ -1,4 +1,4 @@
-import { StyleSheet, useColorScheme, type TextStyle } from 'react-native';
+import { Platform, StyleSheet, useColorScheme, type TextStyle } from 'react-native';
 
 const light = {
   page: '#F4F3F2',
@@ -31,8 +31,8 @@ const dark: Palette = {
   ...light,
   page: '#161618',
   card: '#242426',
-  recessed: '#2C2C2E',
-  raised: '#48484A',
+  recessed: '#333336',
+  raised: '#525256',
   text: '#FFFFFF',
   secondary: '#9E9EA4',
   faint: '#5A5A5E',
@@ -61,12 +61,15 @@ export const hues = {
 
 export type Tone = 'text' | 'secondary' | 'accent' | 'warning' | 'danger' | 'onFill';
 
+// A browser would draw the scripts that these faces lack in its serif.
+const face = (name: string) => (Platform.OS === 'web' ? `${name}, sans-serif` : name);
+
 export const fonts = {
-  regular: 'DMSans_400Regular',
-  medium: 'DMSans_500Medium',
-  bold: 'DMSans_700Bold',
-  black: 'DMSans_900Black',
-  mono: 'DMMono_500Medium',
+  regular: face('DMSans_400Regular'),
+  medium: face('DMSans_500Medium'),
+  bold: face('DMSans_700Bold'),
+  black: face('DMSans_900Black'),
+  mono: face('DMMono_500Medium'),
 };
 
 export const typeScale = {

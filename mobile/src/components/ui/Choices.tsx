@@ -1,4 +1,5 @@
-import { ScrollView, View } from 'react-native';
+import { useRef } from 'react';
+import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import { haptics } from '@/lib/haptics';
 import { radius, space, themedSheet } from '@/lib/theme';
 import { Text } from './Text';
@@ -15,6 +16,10 @@ export interface ChoiceProps<Value> {
 /** A row of chips with one chosen. It wraps, or with `scrolls` runs to the screen's edges. */
 export function Choices<Value>(props: ChoiceProps<Value> & { scrolls?: boolean }) {
   const styles = useSheet();
+  const scroller = useRef<ScrollView>(null);
+  // A choice kept from an earlier visit could otherwise lie out of sight.
+  const reveal = ({ nativeEvent }: LayoutChangeEvent) =>
+    scroller.current?.scrollTo({ x: nativeEvent.layout.x - space.wide, animated: false });
   const chips = (
     <View
       role="radiogroup"
@@ -29,6 +34,7 @@ export function Choices<Value>(props: ChoiceProps<Value> & { scrolls?: boolean }
             role="radio"
             aria-checked={isChosen}
             style={!props.scrolls && styles.fitting}
+            onLayout={(event) => isChosen && reveal(event)}
             onPress={() => {
               haptics.picked();
               props.onChange(option.value);
@@ -46,7 +52,12 @@ export function Choices<Value>(props: ChoiceProps<Value> & { scrolls?: boolean }
   );
   if (!props.scrolls) return chips;
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.bleed}>
+    <ScrollView
+      ref={scroller}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.bleed}
+    >
       {chips}
     </ScrollView>
   );

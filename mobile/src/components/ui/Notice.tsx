@@ -42,6 +42,6 @@ export function Notice({ tone = 'accent', icon, title, message, action }: Props)
 
 const styles = StyleSheet.create({
   box: { flexDirection: 'row', gap: 10, padding: space.medium, borderRadius: radius.small },
-  words: { flex: 1, gap: 2 },
+  words: { flex: 1, justifyContent: 'center', gap: 2 },
   action: { alignItems: 'flex-start', marginLeft: -space.small, marginBottom: -space.small },
 });

@@ -12,7 +12,7 @@ const CHARACTER_WIDTH = 0.6;
 const TRACKING = -0.03;
 const LINE_HEIGHT = 1.1;
 
-const LABEL_HEIGHT = 20;
+const LABEL_HEIGHT = 26;
 
 interface FigureProps {
   read: (live: LiveFigures) => string | null;

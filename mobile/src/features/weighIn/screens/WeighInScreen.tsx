@@ -40,8 +40,8 @@ export function WeighInScreen({ route }: ScreenProps<'WeighIn'>) {
                 ) : (
                   <NotLoaded query={scopes} />
                 )}
-                {canSend && <PhotoStep draft={draft} />}
                 {canSend && <WeightStep draft={draft} />}
+                {canSend && <PhotoStep draft={draft} />}
               </Stack>
             </Section>
             {decided.length > 0 && (

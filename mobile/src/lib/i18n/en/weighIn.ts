@@ -65,7 +65,7 @@ export const weighIn = {
   weight: {
     label: 'Weight on the display',
     unit: 'Unit',
-    hint: 'Exactly as the photo shows it.',
+    hint: 'Exactly as your photo will show it.',
     sentAs: 'Will be sent as {{weight}}.',
   },
   send: 'Send for review',
