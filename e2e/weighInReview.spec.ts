@@ -131,7 +131,7 @@ test('a gym admin reviews the gym’s weigh-ins on the same screens', async ({ o
   const page = await openAs('gymAdmin');
   await page.getByRole('tab', { name: 'Profile, 2 waiting for you' }).click();
   await button(page, 'Gyms 2 waiting').click();
-  await expect(page.getByText('2 waiting').last()).toBeVisible();
+  await expect(page.getByRole('img', { name: '2 waiting' })).toBeVisible();
   await button(page, 'Manage Harbour Rowing Club').click();
   await button(page, 'Review weigh-ins 1 waiting').click();
   await expect(queued(page)).toHaveText([/Ingrid Solheim/]);

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Tag } from '@/components/ui/Tag';
 import { useCountToJudge, type QueueTest } from '@/services/push/inbox';
 
@@ -6,5 +7,10 @@ import { useCountToJudge, type QueueTest } from '@/services/push/inbox';
 export function WaitingTag({ inQueue }: { inQueue: QueueTest }) {
   const { t } = useTranslation();
   const total = useCountToJudge(inQueue);
-  return total > 0 && <Tag label={t('review.waiting', { total })} tone="warning" />;
+  if (total === 0) return null;
+  return (
+    <View accessible role="img" aria-label={t('review.waiting', { total })}>
+      <Tag label={String(total)} tone="warning" />
+    </View>
+  );
 }

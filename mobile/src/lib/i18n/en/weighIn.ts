@@ -65,7 +65,7 @@ export const weighIn = {
   weight: {
     label: 'Weight on the display',
     unit: 'Unit',
-    hint: 'Exactly as your photo will show it.',
+    hint: 'Exactly as the scale shows it.',
     sentAs: 'Will be sent as {{weight}}.',
   },
   send: 'Send for review',
