@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { version } from '../package.json';
 import { firebaseFiles } from './firebaseFiles';
 
 const serverUrl = new URL(process.env.SERVER_URL ?? 'http://localhost:3000').origin;
@@ -9,7 +10,7 @@ const config: ExpoConfig = {
   name: 'Erg Ladder',
   slug: 'erg-ladder',
   scheme: 'ergladder',
-  version: '0.1.0',
+  version,
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   orientation: 'default',

@@ -1,5 +1,4 @@
 // Stores the demo's data as this version's fixture, which every later release must still open.
-import { rm } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import manifest from '../package.json' with { type: 'json' };
 import { writeBackup } from '../server/src/db/backup/write';
@@ -12,7 +11,5 @@ const file = fileURLToPath(
 
 const server = await startSeededServer();
 await signInFlow(server.app).signUp('released@example.com');
-await rm(file, { force: true });
-await writeBackup(server.db, file);
-await server.close();
+await writeBackup(server.db, file).finally(server.close);
 console.log(`Wrote ${file}`);
