@@ -37,9 +37,16 @@ export function ensureInstalled() {
 const WEB_SOURCES = [
   'package-lock.json',
   'core/src',
-  ...['app.config.ts', 'index.ts', 'assets', 'public', 'src', 'web'].map(
-    (path) => `mobile/${path}`,
-  ),
+  ...[
+    'app.config.ts',
+    'index.ts',
+    'metro.config.js',
+    'assets',
+    'public',
+    'scripts',
+    'src',
+    'web',
+  ].map((path) => `mobile/${path}`),
 ];
 
 function lastChangeIn(path) {

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
-import { readdirSync, statSync } from 'node:fs';
+import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join, resolve, sep } from 'node:path';
+import { brotliCompressSync, constants } from 'node:zlib';
 import { build } from 'esbuild';
 import { appFolder, expo } from './expo.mjs';
 
@@ -12,6 +13,13 @@ const files = readdirSync(outFolder, { recursive: true, encoding: 'utf8' })
   .filter((file) => statSync(join(outFolder, file)).isFile())
   .map((file) => `/${file.replaceAll(sep, '/')}`)
   .sort();
+
+// The server would otherwise compress them again for each visitor.
+for (const file of files.filter((name) => /\.(js|ttf)$/.test(name))) {
+  const path = join(outFolder, file);
+  const params = { [constants.BROTLI_PARAM_QUALITY]: 9 };
+  writeFileSync(`${path}.br`, brotliCompressSync(readFileSync(path), { params }));
+}
 
 // Expo puts a hash of each file in its name, so the names identify the build.
 const id = createHash('sha256').update(files.join()).digest('hex').slice(0, 16);

@@ -9,6 +9,7 @@ import { CrashBoundary } from '@/components/shared/CrashBoundary';
 import { QuestionHost } from '@/components/ui/QuestionHost';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { fontFiles } from '@/lib/fontFiles';
+import '@/lib/i18n';
 import { usePalette } from '@/lib/theme';
 import { Gate } from '@/navigation/Gate';
 import { queryClient } from '@/services/queries/queryClient';

@@ -10,6 +10,7 @@ await writeFile(join(folder, 'outside.txt'), 'not part of the app');
 await writeFile(join(folder, 'web/index.html'), 'the app');
 await writeFile(join(folder, 'web/service-worker.js'), '');
 await writeFile(join(folder, 'web/_expo/static/app-1a2b.js'), 'run();'.repeat(10_000));
+await writeFile(join(folder, 'web/_expo/static/app-1a2b.js.br'), 'compressed by the build');
 
 const { app, close } = await startTestServer({ environment: { WEB_DIR: join(folder, 'web') } });
 afterAll(() => close().then(() => rm(folder, { recursive: true })));
@@ -29,6 +30,15 @@ it('compresses hashed files, and lets them be kept', async () => {
   });
   expect(headers['content-encoding']).toBe('gzip');
   expect(headers['cache-control']).toMatch('immutable');
+});
+
+it("sends the build's own compressed copy to a browser that takes it", async () => {
+  const { body, headers } = await app.inject({
+    url: '/_expo/static/app-1a2b.js',
+    headers: { 'accept-encoding': 'gzip, deflate, br' },
+  });
+  expect(body).toBe('compressed by the build');
+  expect(headers).toMatchObject({ 'content-encoding': 'br', vary: 'accept-encoding' });
 });
 
 it.each(['/demo', '/api/nothing', '/account/nothing', '/_expo/static/app-old.js'])(
