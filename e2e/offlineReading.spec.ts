@@ -116,3 +116,17 @@ test('a challenge raced offline is not offered to race again', async ({ openAs }
   await expect(page.getByRole('heading', { name: 'Raced, not yet sent' })).toBeVisible();
   await expect(button(page, 'Race')).toHaveCount(0);
 });
+
+test('Restart gets past a cached answer that crashes the app', async ({ openAs }) => {
+  const page = await openAs('rival');
+  const json = { gyms: ['unreadable', null] };
+  await page.context().route('**/api/gyms', (route) => route.fulfill({ json }));
+  await page.goto('/gyms');
+  await expect(page.getByText('The app ran into a problem')).toBeVisible();
+  await reviewScreen(page, 'crashed');
+  await expect.poll(() => storedText(page)).toContain('unreadable');
+
+  await page.context().unrouteAll();
+  await button(page, 'Restart').click();
+  await expect(page.getByRole('heading', { name: 'Harbour Rowing Club' })).toBeVisible();
+});

@@ -37,7 +37,7 @@ test('a crash offers a restart, and is reported without its message', async () =
     </CrashBoundary>,
   );
   fireEvent.press(screen.getByRole('button', { name: 'Restart' }));
-  expect(reloadAppAsync).toHaveBeenCalled();
+  await waitFor(() => expect(reloadAppAsync).toHaveBeenCalled());
 
   await waitFor(() => expect(mockLibrary.recordError).toHaveBeenCalled());
   const caught = everythingIn(mockLibrary.recordError.mock.calls[0][1]);
