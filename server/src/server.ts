@@ -3,12 +3,14 @@ import getPort from 'get-port';
 import { buildApp } from './app';
 import type { Clock, Context } from './context';
 import type { OpenDatabase } from './db/database';
+import { mailNewChallenges } from './features/notifications/challengeMail';
 import type { LogSink } from './http/logging';
 import { repeat, runStartUpJobs, settleDeadlines, tidy } from './jobs';
 import { mailerFor } from './mailer';
 import { publicUrlOf, type Settings } from './settings';
 
 const SETTLE_EVERY_MS = 5000;
+const MAIL_EVERY_MS = 5000;
 const TIDY_EVERY_MS = 10 * 60_000;
 
 interface ServerParts {
@@ -37,6 +39,7 @@ export async function startServer(parts: ServerParts) {
   await app.listen({ host, port });
   const stopJobs = [
     repeat(SETTLE_EVERY_MS, () => settleDeadlines(context), app.log),
+    repeat(MAIL_EVERY_MS, () => mailNewChallenges(context), app.log),
     repeat(TIDY_EVERY_MS, () => tidy(context).then(database.maintain), app.log),
   ];
 

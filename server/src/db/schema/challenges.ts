@@ -32,6 +32,8 @@ export const challenges = pgTable(
     isForfeit: boolean().notNull().default(false),
     /** The entries the winner climbed past, which undoing the win needs. */
     passedEntryIds: uuid().array().notNull().default([]),
+    /** When to mail the target next. Null once the mail has gone, and on a server without mail. */
+    mailAt: moment(),
     /** The next deadline while the challenge is open, otherwise null. */
     dueAt: moment().generatedAlwaysAs(
       sql`case state when 'pending' then accept_by when 'accepted' then race_by end`,

@@ -65,6 +65,7 @@ export async function issueChallenge(
       state: 'pending',
       createdAt: now,
       acceptBy: acceptDeadline(now),
+      mailAt: context.mailer && now,
     });
     await recordStep(tx, id, 'created', now);
     await notify(tx, { kind: 'challengeReceived', to: [target.userId], challengeId: id, at: now });

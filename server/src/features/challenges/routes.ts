@@ -1,6 +1,5 @@
 import type { FeatureRoutes } from '../../http/endpoint';
 import { viewerOf, type Viewer } from '../../http/viewer';
-import { mailChallengeReceived } from '../notifications/challengeMail';
 import { answerChallenge, issueChallenge } from './actions';
 import {
   acceptChallenge,
@@ -30,7 +29,6 @@ export const challengesRoutes: FeatureRoutes = (app, { context }, ready) => {
     ...createChallenge,
     handler: async (request) => {
       const id = await issueChallenge(context, viewerOf(request), request.body);
-      mailChallengeReceived(context, id, request.log);
       return challengeFor(context, viewerOf(request), id);
     },
   });

@@ -1,0 +1,1 @@
+ALTER TABLE "challenges" ADD COLUMN "mail_at" timestamp (3) with time zone;
