@@ -1,11 +1,13 @@
+import { runCommand } from '../server/test/support/command';
 import { raceFor, racePiece, startPiece, withMonitor } from './support/bluetooth';
 import { dataOf, expect, openTab, reviewScreen, test } from './support/fixtures';
 import { button, ladderOf } from './support/ladders';
 import { heading, openSkiChallenge, openTimeTrial } from './support/racing';
-import { operate } from './support/serverProcess';
 
-const replay = (file: string, machine: string, event: string) =>
-  JSON.parse(operate(['replay', file, '--machine', machine, '--event', event, '--json']));
+async function replay(file: string, machine: string, event: string) {
+  const options = ['--machine', machine, '--event', event, '--json'];
+  return JSON.parse((await runCommand(['replay', file, ...options])).stdout);
+}
 
 test('practice gives full diagnostics, uploads nothing, and can be deleted', async ({ openAs }) => {
   const page = await openAs('athlete', withMonitor);
@@ -59,7 +61,7 @@ for (const [status, options] of [
 
     const downloading = page.waitForEvent('download');
     await button(page, 'Share recording').click();
-    const replayed = replay(await (await downloading).path(), 'ski', '1000m');
+    const replayed = await replay(await (await downloading).path(), 'ski', '1000m');
     const [stored] = (await dataOf(demo.api('athlete').GET('/api/results'))).items;
     expect(stored).toMatchObject({ status, ladder: { machine: 'ski' } });
     expect(replayed).toMatchObject({

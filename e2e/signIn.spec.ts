@@ -91,7 +91,7 @@ test('a forgotten password is replaced by the operator’s link, which signs the
   await expect(page.getByText('Ask whoever runs it for a reset link.')).toBeVisible();
   await reviewScreen(page, 'account-forgot');
 
-  await page.goto(server.resetLink(EMAIL));
+  await page.goto(await server.resetLink(EMAIL));
   await reviewScreen(page, 'account-reset');
   await submitPassword('a new long password');
   await follow('Open Erg Ladder in this browser');

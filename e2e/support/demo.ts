@@ -1,6 +1,6 @@
 import createClient from 'openapi-fetch';
 import type { paths } from '../../mobile/src/types/api.generated';
-import { runServer } from './serverProcess';
+import { runServer } from '../../server/test/support/command';
 
 export type Persona = 'athlete' | 'rival' | 'stranger' | 'newcomer' | 'gymAdmin' | 'reviewer';
 

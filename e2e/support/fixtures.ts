@@ -2,8 +2,8 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
+import { runCommand, runServer } from '../../server/test/support/command';
 import { startDemo, type Demo, type Persona } from './demo';
-import { operate, runServer } from './serverProcess';
 
 export { expect };
 export { dataOf } from './demo';
@@ -16,7 +16,11 @@ interface Fixtures {
   /** A demo server of this test's own. */
   demo: Demo;
   /** The real server on an empty data directory. */
-  server: { url: string; restart: () => Promise<void>; resetLink: (email: string) => string };
+  server: {
+    url: string;
+    restart: () => Promise<void>;
+    resetLink: (email: string) => Promise<string>;
+  };
   /** Opens the app in a browser profile of its own, as on another phone. */
   openPhone: (url: string, prepare?: Prepare) => Promise<Page>;
   /** Opens the demo on a new phone and signs in as a persona. */
@@ -47,7 +51,9 @@ export const test = base.extend<Fixtures>({
       await running.stop();
       running = await runServer('serve', { DATA_DIR, PORT: new URL(url).port });
     }
-    await use({ url, restart, resetLink: (email) => operate(['reset-link', email], { DATA_DIR }) });
+    const resetLink = async (email: string) =>
+      (await runCommand(['reset-link', email], { DATA_DIR })).stdout;
+    await use({ url, restart, resetLink });
     await running.stop();
     await rm(DATA_DIR, { recursive: true });
   },

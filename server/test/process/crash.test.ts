@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { raceResults, raceSamples } from '../../src/db/schema/results';
-import { spawnServer } from '../support/command';
+import { spawnServer } from '../support/spawnServer';
 import { fieldOf, uploadOf } from '../support/competitors';
 import { expectSoundLadder } from '../support/ladderInvariants';
 import { startTestServer } from '../support/server';

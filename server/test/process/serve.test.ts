@@ -4,10 +4,11 @@ import { Agent, request } from 'node:http';
 import { join } from 'node:path';
 import { expect, it, vi } from 'vitest';
 import { authUsers } from '../../src/db/schema/auth';
-import { runCommand, spawnServer } from '../support/command';
+import { runCommand } from '../support/command';
 import { newCompetitor } from '../support/competitors';
 import { isPostgres } from '../support/database';
 import { startTestServer } from '../support/server';
+import { spawnServer } from '../support/spawnServer';
 import { lastingStorage, scratchFolder } from '../support/storage';
 
 vi.setConfig({ testTimeout: 300_000 });

@@ -3,48 +3,47 @@ import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
 import { fileURLToPath } from 'node:url';
-import { onTestFinished } from 'vitest';
+
+const COMMAND_LIMIT_MS = 120_000;
+
+/** Runs an `erg-ladder` command as its own process, on a free port unless its settings name one. */
+export function commandAt(program: string, leadingArgs: string[] = [], cwd?: string) {
+  function start(args: string[], settings: NodeJS.ProcessEnv, timeout?: number) {
+    const { PATH, WEB_DIR } = process.env;
+    const env = { PATH, WEB_DIR, PORT: '0', ...settings };
+    const child = spawn(program, [...leadingArgs, ...args], { cwd, env, timeout });
+    const exitCode = once(child, 'close').then(() => child.exitCode);
+    return { child, stderr: text(child.stderr), exitCode };
+  }
+
+  return {
+    async runCommand(args: string[], settings: NodeJS.ProcessEnv = {}) {
+      const { child, stderr, exitCode } = start(args, settings, COMMAND_LIMIT_MS);
+      const stdout = (await text(child.stdout)).trim();
+      return { stdout, stderr: await stderr, exitCode: await exitCode };
+    },
+
+    /** Resolves once it listens. */
+    async runServer(mode: 'serve' | 'demo', settings: NodeJS.ProcessEnv = {}) {
+      const { child, stderr, exitCode } = start([mode], settings);
+      const log: string[] = [];
+      const url = await new Promise<string>((resolve, reject) => {
+        createInterface(child.stdout).on('line', (line) => {
+          log.push(line);
+          const [address] = /http:\/\/localhost:\d+/.exec(line) ?? [];
+          if (address) resolve(address);
+        });
+        void stderr.then((complaint) => reject(new Error(`The server ended: ${complaint}`)));
+      });
+      function stop(signal: NodeJS.Signals = 'SIGTERM') {
+        child.kill(signal);
+        return exitCode;
+      }
+      return { url, log, stop };
+    },
+  };
+}
 
 const main = fileURLToPath(new URL('../../src/cli/main.ts', import.meta.url));
 
-function start(args: string[], environment: NodeJS.ProcessEnv) {
-  const child = spawn(process.execPath, ['--import', 'tsx', main, ...args], {
-    env: { PATH: process.env.PATH, PORT: '0', ...environment },
-  });
-  const exitCode = once(child, 'close').then(() => child.exitCode);
-  const stop = (signal: NodeJS.Signals) => {
-    child.kill(signal);
-    return exitCode;
-  };
-  onTestFinished(async () => void (await stop('SIGKILL')));
-  return { stdout: child.stdout, stderr: text(child.stderr), exitCode, stop };
-}
-
-/** Runs `erg-ladder` to its end. */
-export async function runCommand(args: string[], environment: NodeJS.ProcessEnv) {
-  const { stdout, stderr, exitCode } = start(args, environment);
-  return { stdout: (await text(stdout)).trim(), stderr: await stderr, exitCode: await exitCode };
-}
-
-/** `erg-ladder serve` as its own process, once it listens. It is killed when the test ends. */
-export async function spawnServer(environment: NodeJS.ProcessEnv) {
-  const { stdout, stderr, stop } = start([], environment);
-  const url = await new Promise<string>((resolve, reject) => {
-    createInterface(stdout).on('line', (line) => {
-      const [, address] = /running at (\S+)/.exec(line) ?? [];
-      if (address) resolve(address);
-    });
-    void stderr.then((complaint) => reject(new Error(`The server ended: ${complaint}`)));
-  });
-
-  const send = (token: string, method: string, path: string, body?: unknown) =>
-    fetch(`${url}${path}`, {
-      method,
-      headers: {
-        authorization: `Bearer ${token}`,
-        ...(body !== undefined && { 'content-type': 'application/json' }),
-      },
-      body: JSON.stringify(body),
-    });
-  return { url, stop, send };
-}
+export const { runCommand, runServer } = commandAt(process.execPath, ['--import', 'tsx', main]);

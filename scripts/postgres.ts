@@ -11,13 +11,15 @@ const NOBODY = 65534;
 function findBinaries() {
   const versions = existsSync(DEBIAN_HOME) ? readdirSync(DEBIAN_HOME) : [];
   return [
-    ...process.env.PATH.split(delimiter),
+    ...(process.env.PATH ?? '').split(delimiter),
     ...versions.map((version) => join(DEBIAN_HOME, version, 'bin')),
   ].find((folder) => ['initdb', 'pg_ctl'].every((name) => existsSync(join(folder, name))));
 }
 
-/** A throw-away server on loopback, or null where PostgreSQL is not installed. */
-export async function startPostgres() {
+/** TEST_DATABASE_URL, or else a throw-away server on loopback. Null where none is installed. */
+export async function borrowPostgres({ isSynced }: { isSynced: boolean }) {
+  const { TEST_DATABASE_URL } = process.env;
+  if (TEST_DATABASE_URL) return { url: TEST_DATABASE_URL, stop: () => undefined };
   const binaries = findBinaries();
   if (!binaries) return null;
 
@@ -25,7 +27,7 @@ export async function startPostgres() {
   // PostgreSQL refuses to run as root.
   const user = process.getuid?.() === 0 ? { uid: NOBODY, gid: NOBODY } : null;
   if (user) chownSync(cwd, user.uid, user.gid);
-  const run = (name, ...args) =>
+  const run = (name: string, ...args: string[]) =>
     execFileSync(join(binaries, name), ['-D', 'data', ...args], { cwd, ...user });
 
   const password = randomUUID();
@@ -43,7 +45,8 @@ export async function startPostgres() {
     '--no-locale',
     '--no-sync',
   );
-  run('pg_ctl', '-l', 'log', '-o', `-F -h 127.0.0.1 -p ${port} -k "" -N 300`, 'start');
+  const options = `-c fsync=${isSynced} -h 127.0.0.1 -p ${port} -k "" -N 300`;
+  run('pg_ctl', '-l', 'log', '-o', options, 'start');
 
   return {
     url: `postgres://postgres:${password}@127.0.0.1:${port}/postgres`,

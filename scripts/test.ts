@@ -1,20 +1,19 @@
 // Every check, in the order of how soon it can fail. All of them run, whatever fails first.
-import { chromiumPath } from '../e2e/support/chromium.ts';
-import { startPostgres } from './postgres.js';
+import { chromiumPath } from '../e2e/support/chromium';
+import { borrowPostgres } from './postgres';
 import { succeeds } from './readiness.js';
 
-const { TEST_DATABASE_URL, ...environment } = process.env;
-const outcomes = [];
+const outcomes: { passed: boolean; line: string }[] = [];
 
-function check(name, command, extraEnvironment) {
+function check(name: string, command: string, TEST_DATABASE_URL?: string) {
   console.log(`\n== ${name}`);
   const started = Date.now();
-  const passed = succeeds(command, { env: { ...environment, ...extraEnvironment } });
+  const passed = succeeds(command, { env: { ...process.env, TEST_DATABASE_URL } });
   const seconds = Math.round((Date.now() - started) / 1000);
   outcomes.push({ passed, line: `${passed ? 'passed ' : 'FAILED '}  ${name} (${seconds} s)` });
 }
 
-function skip(name, cause) {
+function skip(name: string, cause: string) {
   const passed = !process.env.CI;
   outcomes.push({ passed, line: `${passed ? 'skipped' : 'FAILED '}  ${name}: ${cause}` });
 }
@@ -25,11 +24,10 @@ check('API types', 'npm run -s api:types -- --check');
 check('Core, and the server on PGlite', 'vitest run');
 
 const ON_POSTGRES = 'The server on PostgreSQL';
-const postgres = TEST_DATABASE_URL ? { url: TEST_DATABASE_URL } : await startPostgres();
-if (postgres)
-  check(ON_POSTGRES, 'vitest run --project server', { TEST_DATABASE_URL: postgres.url });
+const postgres = await borrowPostgres({ isSynced: false });
+if (postgres) check(ON_POSTGRES, 'vitest run --project server', postgres.url);
 else skip(ON_POSTGRES, 'install PostgreSQL, or set TEST_DATABASE_URL');
-postgres?.stop?.();
+postgres?.stop();
 
 check('The app under the iOS and Android presets', 'npm test -w mobile');
 check('The iOS and Android bundles', 'npm run -s bundle');
