@@ -43,6 +43,10 @@ test('a dispute goes from the loser to a reviewer, whose ruling puts the ranks r
   const dispute = reviewer.getByRole('article').filter({ hasText: 'Row 2000 m' });
   await expect(dispute).toContainText('Fifteen seconds <b>off</b> their best?');
   await expect(dispute).toContainText(/6:38\.2.*6:44\.6/);
+  await expect(
+    dispute.getByText(/^\d+ samples · 0% dropped · longest gap 0\.5\d?\ss$/),
+  ).toHaveCount(2);
+  await expect(dispute.getByText('7 of 7 checks passed')).toHaveCount(2);
   await reviewScreen(reviewer, 'dispute-queue');
   await dispute.getByRole('button', { name: 'Invalidate the challenger’s piece' }).click();
   await reviewer.getByLabel('Reason').fill('Two people shared the piece.');

@@ -2527,6 +2527,7 @@ export interface components {
             stream: {
                 sampleCount: number;
                 droppedPct: number;
+                longestGapSec: number | null;
             } | null;
         };
         OwnResultInput: {
@@ -2940,6 +2941,7 @@ export interface components {
             stream: {
                 sampleCount: number;
                 droppedPct: number;
+                longestGapSec: number | null;
             } | null;
         };
         OwnResult: {

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Stack } from '@/components/ui/Stack';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
-import { percentText } from '@/lib/labels';
+import { dotted, percentText } from '@/lib/labels';
 import { STANDING_LOOKS, standingOnServer } from '@/lib/resultStanding';
 import type { Schemas } from '@/types/api';
-import { CheckList } from './CheckList';
 import { FlagsNotice } from './FlagsNotice';
 import { PieceFigures } from './PieceFigures';
 
@@ -33,13 +32,16 @@ export function JudgedPiece({ result, ladder }: Props) {
       </Stack>
       <FlagsNotice flags={result.flags} />
       {figures && <PieceFigures figures={figures} machine={ladder.machine} />}
-      {result.checks.some((check) => !check.passed) && <CheckList checks={result.checks} />}
       <Text preset="note" tone="secondary">
         {stream
-          ? t('diagnostics.stream.summary', {
-              samples: stream.sampleCount,
-              dropped: percentText(stream.droppedPct),
-            })
+          ? dotted(
+              t('diagnostics.stream.summary', {
+                samples: stream.sampleCount,
+                dropped: percentText(stream.droppedPct),
+              }),
+              stream.longestGapSec !== null &&
+                t('diagnostics.stream.longestGap', { seconds: stream.longestGapSec }),
+            )
           : t('diagnostics.figuresHidden')}
       </Text>
     </Stack>

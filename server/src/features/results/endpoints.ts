@@ -23,7 +23,10 @@ export const judgedResultSchema = sharedResultSchema
     status: verdictSchema.shape.status,
     invalidReason: z.enum(RESULT_REJECTIONS).nullable(),
     flags: verdictSchema.shape.flags,
-    stream: verdictSchema.pick({ sampleCount: true, droppedPct: true }).nullable(),
+    stream: verdictSchema
+      .pick({ sampleCount: true, droppedPct: true })
+      .extend({ longestGapSec: z.number().nullable() })
+      .nullable(),
   })
   .meta({ id: 'JudgedResult' });
 

@@ -46,12 +46,14 @@ export function judgedResultOf(
   showsFigures: boolean,
 ): z.infer<typeof judgedResultSchema> {
   const { id, status, invalidReason, flags, sampleCount, droppedPct } = result;
+  const longestGapSec =
+    result.checks.find((check) => check.id === 'gap')?.reading?.measured ?? null;
   return {
     ...sharedResultOf(result, showsFigures),
     id,
     status,
     invalidReason,
     flags: showsFigures ? flags : [],
-    stream: showsFigures ? { sampleCount, droppedPct } : null,
+    stream: showsFigures ? { sampleCount, droppedPct, longestGapSec } : null,
   };
 }

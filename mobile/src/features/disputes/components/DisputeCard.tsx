@@ -1,6 +1,7 @@
 import { RULINGS, SIDES, type Ruling } from '@erg/core/ladder/vocabulary';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { CheckList } from '@/components/shared/CheckList';
 import { JudgedPiece } from '@/components/shared/JudgedPiece';
 import { Card } from '@/components/ui/Card';
 import { Hairline } from '@/components/ui/Hairline';
@@ -56,7 +57,10 @@ export function DisputeCard({ item, onRule }: Props) {
               {side === winner && <Tag label={t('challenges.winner')} />}
             </Stack>
             {result ? (
-              <JudgedPiece result={result} ladder={ladder} />
+              <>
+                <JudgedPiece result={result} ladder={ladder} />
+                <CheckList checks={result.checks} />
+              </>
             ) : (
               <Text tone="secondary">{t('disputes.noPiece')}</Text>
             )}
