@@ -1,6 +1,6 @@
 import type { Response } from '@playwright/test';
 import { finishPiece, startPiece, withMonitor } from './support/bluetooth';
-import { dataOf, expect, reviewScreen, test } from './support/fixtures';
+import { dataOf, expect, openTab, reviewScreen, test } from './support/fixtures';
 import {
   acceptChallenge,
   button,
@@ -50,6 +50,19 @@ test('standings that others change refresh by themselves', async ({ demo, openAs
   await demo.api('rival').POST('/api/challenges/{id}/decline', { params: { path: { id } } });
   await expect(rankRow(page, 6)).toHaveAccessibleName(/Jonas Weber/);
   await expect(button(page, 'Join ladder')).toBeVisible();
+});
+
+test('the Challenges tab shows a challenge whose notification another device took', async ({
+  demo,
+  openAs,
+}) => {
+  const page = await openAs('rival');
+  await openTab(page, 'Challenges');
+  await expect(page.getByText('Nobody is challenging you')).toBeVisible();
+  const json = { notifications: [], waitingOnMe: 1, toJudge: [] };
+  await page.context().route('**/api/notifications', (route) => route.fulfill({ json }));
+  await sendChallenge(demo, 'athlete', 'rival');
+  await expect(page.getByRole('button', { name: 'Answer by' })).toBeVisible();
 });
 
 test('a notification waits for the end of a running race', async ({ demo, openAs }) => {

@@ -16,8 +16,9 @@ import { turnOf } from './phase';
 export const useLiveChallenge = (id: string) =>
   useQuery({ ...challengeQuery(id), ...useWhileShown() });
 
+/** Polled, since another of the athlete's devices may take the notification of a change. */
 export const useChallengeList = (segment: ChallengeSegment) =>
-  useInfiniteQuery(challengeListQuery(segment));
+  useInfiniteQuery({ ...challengeListQuery(segment), ...useWhileShown() });
 
 export const useTurn = (challenge: Schemas['Challenge']) =>
   turnOf(challenge, useHasQueuedPiece(challenge.id));
