@@ -70,8 +70,8 @@ export const race = {
     monitor: 'Monitor {{serial}}',
     challengeTitle: 'Your first valid piece is final',
     challenge: 'A piece that fails a check, or that you stop early, can be raced again.',
-    timeTrialTitle: 'Your first valid time trial is final',
-    timeTrial: 'It places you on the ladder. Later ones change only your best score.',
+    timeTrialTitle: 'Only your first valid time trial places you',
+    timeTrial: 'Later ones change only your best score.',
   },
   live: {
     remaining: { distance: 'Metres to go', time: 'Time to go' },
