@@ -109,3 +109,20 @@ test('an answer that this tab did not ask for signs nobody in', async ({ demo, o
   await expect(page.getByRole('button', { name: 'Gym admin' })).toBeVisible();
   await reviewScreen(page, 'sign-in-demo');
 });
+
+test('a page opened over plain HTTP from another machine says that it needs HTTPS', async ({
+  server,
+  openPhone,
+}) => {
+  // Every request to this name is answered here, from the server on loopback.
+  const elsewhere = 'http://gym.test';
+  const page = await openPhone(elsewhere, (phone) =>
+    phone.context().route('**', async (route) => {
+      const url = route.request().url().replace(elsewhere, server.url);
+      await route.fulfill({ response: await route.fetch({ url }) });
+    }),
+  );
+  await expect(page.getByText('only over HTTPS')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Sign in or sign up' })).toBeDisabled();
+  await reviewScreen(page, 'sign-in-needs-https');
+});

@@ -2,6 +2,8 @@ import { discovery, exchangeCode, signInRequest, type Tokens } from './oauth';
 
 const redirectUri = 'ergladder://signed-in';
 
+export const needsHttps: boolean = false;
+
 /** Opens the server's sign-in page. Null when the person closes it. */
 export async function visitSignInPage(): Promise<Tokens | null> {
   const request = signInRequest(redirectUri);

@@ -4,6 +4,9 @@ import { discovery, exchangeCode, signInRequest, type Tokens } from './oauth';
 const redirectUri = `${serverUrl}/signed-in`;
 const VISIT_KEY = 'signInVisit';
 
+/** Over plain HTTP beyond localhost, a browser withholds the hashing that signing in needs. */
+export const needsHttps = !window.isSecureContext;
+
 /** Leaves the app for the sign-in page, since phone browsers block pop-ups. */
 export async function visitSignInPage(): Promise<Tokens | null> {
   const request = signInRequest(redirectUri);

@@ -5,6 +5,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { needsHttps } from '@/services/auth/signInPage';
 import { useSession } from '@/store/session';
 import emblem from '../../../../assets/icon.png';
 import { StrokeCurves } from '../components/StrokeCurves';
@@ -20,10 +21,12 @@ export function SignInScreen() {
     <Screen
       footer={
         <Stack gap="medium">
+          {needsHttps && <Notice tone="warning" message={t('signIn.needsHttps')} />}
           {trouble !== 'none' && <Notice tone="warning" message={t(`signIn.${trouble}`)} />}
           <Button
             label={t('signIn.action')}
             isBusy={signingIn.isPending}
+            disabled={needsHttps}
             onPress={() => signingIn.mutate(null)}
           />
           <Text preset="note" tone="secondary" centered>
