@@ -42,6 +42,16 @@ test('a reopened app catches up with one toast, and only once', async ({ demo, o
   await expect.poll(inbox).toEqual([]);
 });
 
+test('an app reopened too late says that the challenge expired, not that it waits', async ({
+  demo,
+  openAs,
+}) => {
+  await sendChallenge(demo, 'athlete', 'rival');
+  await demo.advanceHours(48);
+  const page = await openAs('rival');
+  await expect(toastOf(page, /^Your Row 2000 m challenge with .* expired\./)).toBeVisible();
+});
+
 test('standings that others change refresh by themselves', async ({ demo, openAs }) => {
   const page = await openAs('newcomer');
   await openLadder(page, 'Row 2000 m Open');

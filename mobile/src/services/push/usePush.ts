@@ -19,8 +19,10 @@ const textOf = ({ kind, challenge }: PushMessage) =>
   });
 
 function announce(messages: PushMessage[], navigator: ReturnType<typeof useNavigator>) {
-  // A new challenge leads, because missing it costs a rank.
-  const lead = messages.findLast(({ kind }) => kind === 'challengeReceived') ?? messages.at(-1);
+  const latestOn = new Map(messages.map((message) => [message.challenge?.id, message]));
+  // A challenge that still awaits an answer leads, because missing it costs a rank.
+  const lead =
+    [...latestOn.values()].findLast(({ kind }) => kind === 'challengeReceived') ?? messages.at(-1);
   if (!lead) return;
   const count = messages.length - 1;
   const text = count > 0 ? i18n.t('push.andMore', { lead: textOf(lead), count }) : textOf(lead);
