@@ -64,7 +64,7 @@ export const challenges = {
   formerRank: 'Was rank {{rank}}',
   raced: 'Has raced',
   notRaced: 'Not raced yet',
-  noPiece: 'No piece',
+  noPiece: 'No score',
   accept: 'Accept',
   decline: {
     label: 'Decline',
