@@ -127,6 +127,29 @@ test('the owner makes an admin, who can remove members but not appoint', async (
   await expect(admin.getByText('You are not an admin of this gym')).toBeVisible();
 });
 
+test('a long member list draws only what is in view, down to its last name', async ({ openAs }) => {
+  const page = await openAs('gymAdmin');
+  await page.context().route('**/api/gyms/*/members', async (route) => {
+    const roster = await (await route.fetch()).json();
+    const added = Array.from({ length: 2000 }, (_, index) => ({
+      ...roster.members.at(-1),
+      memberId: `added-${index}`,
+      name: `Rower ${index + 1}`,
+    }));
+    await route.fulfill({ json: { ...roster, members: [...roster.members, ...added] } });
+  });
+  await manageGym(page);
+  await page.getByRole('heading', { name: '2010 members' }).hover();
+  const last = page.getByRole('button', { name: 'Rower 2000' });
+  await expect(async () => {
+    await page.mouse.wheel(0, 200_000);
+    await expect(last).toBeInViewport({ timeout: 1000 });
+  }).toPass();
+  expect(await page.getByRole('button', { name: 'Rower' }).count()).toBeLessThan(60);
+  await last.click();
+  await expect(page.getByRole('heading', { name: 'Rower 2000' })).toBeVisible();
+});
+
 test('a removed member’s app drops the gym, until they may rejoin', async ({ openAs }) => {
   const member = await openAs('rival');
   await openLadder(member, 'Row 1000 m Open');

@@ -10,7 +10,7 @@ interface Props {
   footer?: string;
   /** "rows" parts the children with hairlines; "group" also puts them on a card, as in settings. */
   layout?: 'rows' | 'group' | 'free';
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 export function Section({ title, footer, layout = 'rows', children }: Props) {

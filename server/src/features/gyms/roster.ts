@@ -19,7 +19,14 @@ interface MemberAddress {
 export async function rosterOf({ db }: Context, viewer: Viewer, gymId: string) {
   await requireJudge(db, viewer, gymId);
   const members = await db
-    .select({ membership: memberships, name: users.displayName, ownerId: gyms.ownerUserId })
+    .select({
+      memberId: memberships.id,
+      name: users.displayName,
+      role: memberships.role,
+      isOwner: eq(users.id, gyms.ownerUserId).mapWith(Boolean),
+      isMe: eq(users.id, viewer.userId).mapWith(Boolean),
+      at: memberships.joinedAt,
+    })
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))
     .innerJoin(gyms, eq(gyms.id, memberships.gymId))
@@ -32,14 +39,7 @@ export async function rosterOf({ db }: Context, viewer: Viewer, gymId: string) {
     .where(eq(gymRemovals.gymId, gymId))
     .orderBy(gymRemovals.removedAt);
   return {
-    members: members.map(({ membership, name, ownerId }) => ({
-      memberId: membership.id,
-      name,
-      role: membership.role,
-      isOwner: membership.userId === ownerId,
-      isMe: membership.userId === viewer.userId,
-      joinedAt: membership.joinedAt.toISOString(),
-    })),
+    members: members.map(({ at, ...person }) => ({ ...person, joinedAt: at.toISOString() })),
     removed: removed.map(({ at, ...person }) => ({ ...person, removedAt: at.toISOString() })),
   };
 }

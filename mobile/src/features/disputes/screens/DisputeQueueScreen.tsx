@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Loaded } from '@/components/shared/Loaded';
 import { ReasonDialog } from '@/components/shared/ReasonDialog';
+import { LongList } from '@/components/ui/LongList';
 import { Placard } from '@/components/ui/Placard';
 import { Screen } from '@/components/ui/Screen';
 import type { ScreenProps } from '@/lib/routes';
@@ -14,21 +15,25 @@ export function DisputeQueueScreen({ route }: ScreenProps<'DisputeQueue'>) {
   const query = useDisputes(route.params?.gymId);
   const [chosen, setChosen] = useState<{ challengeId: string; ruling: Ruling } | null>(null);
   return (
-    <Screen refresh={query.refetch}>
+    <Screen scrolls={false}>
       <Loaded query={query}>
-        {(cases) =>
-          cases.length === 0 ? (
-            <Placard icon="flag-outline" {...t('disputes.empty', { returnObjects: true })} />
-          ) : (
-            cases.map((item) => (
+        {(cases) => (
+          <LongList
+            layout="cards"
+            items={cases}
+            keyOf={({ challengeId }) => challengeId}
+            renderRow={(item) => (
               <DisputeCard
-                key={item.challengeId}
                 item={item}
                 onRule={(ruling) => setChosen({ challengeId: item.challengeId, ruling })}
               />
-            ))
-          )
-        }
+            )}
+            empty={
+              <Placard icon="flag-outline" {...t('disputes.empty', { returnObjects: true })} />
+            }
+            refresh={query.refetch}
+          />
+        )}
       </Loaded>
       {chosen && (
         <ReasonDialog

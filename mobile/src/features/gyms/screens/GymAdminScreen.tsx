@@ -8,7 +8,6 @@ import { Text } from '@/components/ui/Text';
 import type { ScreenProps } from '@/lib/routes';
 import { useNavigator } from '@/lib/useNavigator';
 import { useMyGyms } from '@/services/queries/gyms';
-import { refreshReads } from '@/services/queries/queryClient';
 import { GymLadders } from '../components/GymLadders';
 import { InviteCard } from '../components/InviteCard';
 import { Roster } from '../components/Roster';
@@ -26,19 +25,18 @@ export function GymAdminScreen({ route }: ScreenProps<'GymAdmin'>) {
     />
   );
   return (
-    <Screen refresh={refreshReads} footer={footer}>
+    <Screen scrolls={false} footer={footer}>
       <Loaded query={myGyms}>
         {() =>
           gym?.inviteCode ? (
-            <>
+            <Roster gym={gym}>
               <Text role="heading" preset="title">
                 {gym.name}
               </Text>
               <InviteCard gym={gym} code={gym.inviteCode} />
               <JudgeLinks gymId={gymId} />
               <GymLadders gymId={gymId} title={t('gyms.admin.ladders')} />
-              <Roster gym={gym} />
-            </>
+            </Roster>
           ) : (
             <Placard
               icon="lock-closed-outline"
