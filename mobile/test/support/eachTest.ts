@@ -1,8 +1,11 @@
-import { configure } from '@testing-library/react-native';
-import { timeoutManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
+import { notifyManager, timeoutManager } from '@tanstack/react-query';
 import '@/lib/i18n';
 
 configure({ asyncUtilTimeout: 30_000 });
+
+// Answers arrive between a test's steps, where React would warn of each.
+notifyManager.setNotifyFunction((notify) => act(notify));
 
 // The cache's seven-day timers must not keep Jest running.
 timeoutManager.setTimeoutProvider({

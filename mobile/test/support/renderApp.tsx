@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, render, screen } from '@testing-library/react-native';
+import { act, cleanup, render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { App } from '@/App';
 import { dropCredentials } from '@/services/auth/credentials';
@@ -54,7 +54,8 @@ export async function renderApp({ persona, path = '' }: { persona?: Persona; pat
 
 afterEach(async () => {
   intercepts = [];
-  await act(() => dropCredentials('none'));
+  cleanup();
+  await dropCredentials('none');
   await clearReads();
   await AsyncStorage.clear();
 });
