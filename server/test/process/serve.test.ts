@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { readFile } from 'node:fs/promises';
 import { Agent, request } from 'node:http';
+import { connect } from 'node:net';
 import { join } from 'node:path';
 import { expect, it, vi } from 'vitest';
 import { authUsers } from '../../src/db/schema/auth';
@@ -35,9 +36,12 @@ it('starts with no account, no demo route and no fixed token', async () => {
   expect(await db.$count(authUsers).finally(close)).toBe(0);
 });
 
-it('finishes a running request on SIGTERM, and then ends', async () => {
+/** A server that waits for a request's body, and for the first byte on a spare connection. */
+async function busyServer() {
   const { environment, token } = await storageWithAthlete();
   const server = await spawnServer(environment);
+  const spare = connect(Number(new URL(server.url).port), '127.0.0.1').resume();
+  await once(spare, 'connect');
   const running = request(`${server.url}/api/gyms`, {
     method: 'POST',
     // A proxy keeps its connections open, which must not hold the server up.
@@ -49,12 +53,23 @@ it('finishes a running request on SIGTERM, and then ends', async () => {
     },
   });
   await once(running, 'continue');
+  return { server, running, spare };
+}
 
+it('on SIGTERM drops an unused connection, finishes a running request, and ends', async () => {
+  const { server, running, spare } = await busyServer();
   const exitCode = server.stop('SIGTERM');
+  await once(spare, 'close');
   await vi.waitFor(() => expect(fetch(`${server.url}/health`)).rejects.toThrow(), 30_000);
   const [response] = await once(running.end('{"name":"Last one in"}'), 'response');
   expect([response.resume().statusCode, response.headers.connection]).toEqual([200, 'close']);
   expect(await exitCode).toBe(0);
+});
+
+it('ends on SIGTERM although a request has stalled', async () => {
+  const { server, running } = await busyServer();
+  const [exitCode, [error]] = await Promise.all([server.stop('SIGTERM'), once(running, 'error')]);
+  expect([exitCode, error.code]).toEqual([0, 'ECONNRESET']);
 });
 
 it("does an operator's commands while it runs, and the backup serves again", async () => {
