@@ -60,9 +60,10 @@ export async function reviewScreen(page: Page, name: string) {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize({ width, height: HEIGHT });
     await page.waitForTimeout(SETTLE_MS);
-    if (folder) shots.push(await page.screenshot());
     const look = `${name}, ${colorScheme}, ${width} wide`;
-    expect.soft(await clippedTexts(page), `clipped text in ${look}`).toEqual([]);
+    // A long list takes its new width a few frames after the window.
+    await expect.poll(() => clippedTexts(page), `clipped text in ${look}`).toEqual([]);
+    if (folder) shots.push(await page.screenshot());
     if (width === 390) expect.soft(await seriousViolations(page), `axe on ${look}`).toEqual([]);
   }
   if (folder) await saveSheet(shots, folder, name);
