@@ -12,7 +12,6 @@ import { dayText } from '@/lib/dates';
 import { space } from '@/lib/theme';
 import { refreshReads } from '@/services/queries/queryClient';
 import type { Schemas } from '@/types/api';
-import type { Member } from '../api';
 import { useMemberChange, useRoster } from '../hooks';
 import { changesOpenTo, standingText } from '../members';
 import { MemberDialog } from './MemberDialog';
@@ -48,8 +47,9 @@ interface Props {
 export function Roster({ gym, children }: Props) {
   const { t } = useTranslation();
   const roster = useRoster(gym.id);
-  const [chosen, setChosen] = useState<Member | null>(null);
+  const [chosenId, setChosenId] = useState<string | null>(null);
   const { members = [], removed = [] } = roster.data ?? {};
+  const chosen = members.find(({ memberId }) => memberId === chosenId);
   return (
     <>
       <LongList
@@ -60,7 +60,9 @@ export function Roster({ gym, children }: Props) {
             title={member.name}
             subline={standingText(member)}
             leading={<Avatar name={member.name} isMe={member.isMe} />}
-            onPress={changesOpenTo(gym, member).length > 0 ? () => setChosen(member) : undefined}
+            onPress={
+              changesOpenTo(gym, member).length > 0 ? () => setChosenId(member.memberId) : undefined
+            }
           />
         )}
         header={
@@ -83,7 +85,7 @@ export function Roster({ gym, children }: Props) {
         }
         refresh={refreshReads}
       />
-      {chosen && <MemberDialog gym={gym} member={chosen} onClose={() => setChosen(null)} />}
+      {chosen && <MemberDialog gym={gym} member={chosen} onClose={() => setChosenId(null)} />}
     </>
   );
 }
